@@ -1,0 +1,14 @@
+import { LOCALES } from '../../../../dev/fakes/system';
+import { BRISTOL } from '../../../../dev/sample/cities';
+import { buildSampleForecast } from '../../../../dev/sample/forecast';
+import { describeOutlook } from '../outlook';
+
+test.each([
+  ['07:42', 'Rain from 15:00'],
+  ['15:30', 'Rain until 18:00'],
+  ['20:00', null],
+])('describes the outlook at %s as %s', (time, expectedOutlook) => {
+  const now = new Date(`2027-04-09T${time}+01:00`);
+
+  expect(describeOutlook(buildSampleForecast(BRISTOL, now), now, LOCALES['en-GB'])).toBe(expectedOutlook);
+});

@@ -1,0 +1,30 @@
+import type { NativeViews } from './nativeViews';
+import type {
+  BrowserService,
+  ConnectivitySource,
+  CryptoService,
+  DialogService,
+  HapticsService,
+  KeepAwakeService,
+  KeyValueStorage,
+  LifecycleSource,
+  LocaleSource,
+  PermissionService,
+} from './system';
+import type { LocationSource, WeatherSource } from './weather';
+
+/** Everything outside the JavaScript runtime. An entry point passes one instance to `App`. */
+export interface Services extends NativeViews {
+  browser: BrowserService;
+  connectivity: ConnectivitySource;
+  crypto: CryptoService;
+  dialogs: DialogService;
+  haptics: HapticsService;
+  keepAwake: KeepAwakeService;
+  lifecycle: LifecycleSource;
+  locale: LocaleSource;
+  location: LocationSource;
+  permissions: PermissionService;
+  storage: KeyValueStorage;
+  weather: WeatherSource;
+}

@@ -1,0 +1,62 @@
+import { createStore, type StoreApi } from 'zustand';
+
+/** How long the screensaver keeps absorbing touches after the one that woke it. */
+export const WAKE_GUARD_MS = 500;
+
+export type ScreensaverPhase = 'closed' | 'open' | 'waking';
+
+/** Opens the screensaver after a period without activity. */
+export interface IdleMonitor {
+  phase: StoreApi<ScreensaverPhase>;
+  /** Null stops monitoring. */
+  setIdleTimeout: (timeoutMs: number | null) => void;
+  recordActivity: () => void;
+  /** Closes the screensaver, and restarts the idle period. */
+  wakeScreen: () => void;
+  /** Keeps the screensaver closed until the returned function is called. */
+  inhibitScreensaver: () => () => void;
+}
+
+export function createIdleMonitor(): IdleMonitor {
+  const phase = createStore<ScreensaverPhase>(() => 'closed');
+  const inhibitors = new Set<symbol>();
+  let idleTimeoutMs: number | null = null;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function restartIdlePeriod(): void {
+    clearTimeout(timeoutId);
+    if (idleTimeoutMs === null || inhibitors.size > 0 || phase.getState() !== 'closed') return;
+    timeoutId = setTimeout(() => phase.setState('open'), idleTimeoutMs);
+  }
+
+  function closeScreensaver(): void {
+    phase.setState('closed');
+    restartIdlePeriod();
+  }
+
+  function wakeScreen(): void {
+    restartIdlePeriod();
+    if (phase.getState() !== 'open') return;
+    phase.setState('waking');
+    setTimeout(closeScreensaver, WAKE_GUARD_MS);
+  }
+
+  return {
+    phase,
+    wakeScreen,
+    recordActivity: restartIdlePeriod,
+    setIdleTimeout: (timeoutMs) => {
+      idleTimeoutMs = timeoutMs;
+      restartIdlePeriod();
+    },
+    inhibitScreensaver: () => {
+      const inhibitor = Symbol('inhibitor');
+      inhibitors.add(inhibitor);
+      wakeScreen();
+      return () => {
+        inhibitors.delete(inhibitor);
+        restartIdlePeriod();
+      };
+    },
+  };
+}

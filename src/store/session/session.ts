@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { createStore, type StoreApi } from 'zustand';
+
+import { createIdleMonitor, type IdleMonitor } from './idleMonitor';
+import { createTicker, type Ticker } from './ticker';
+import type { AccentName } from '../../lib/appearance/appearance';
+import type { PageId } from '../../lib/pages/pageIds';
+import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
+import type { Services } from '../../services/Services';
+import type { Locale } from '../../services/system';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface OpenSheet {
+  id: string;
+  content: ReactNode;
+  /** The accent of the area that opened the sheet. */
+  accentName: AccentName | null;
+}
+
+/** State that lasts for one run of the app and is never persisted. */
+export interface Session {
+  activeProfileId: StoreApi<string>;
+  idleMonitor: IdleMonitor;
+  locale: StoreApi<Locale>;
+  /** Null selects the first enabled page. */
+  selectedPageId: StoreApi<PageId | null>;
+  sheets: StoreApi<readonly OpenSheet[]>;
+  ticker: Ticker;
+  toast: StoreApi<Toast | null>;
+}
+
+export function createSession(services: Services): Session {
+  return {
+    activeProfileId: createStore<string>(() => SHARED_PROFILE_ID),
+    idleMonitor: createIdleMonitor(),
+    locale: createStore(services.locale.getLocale),
+    selectedPageId: createStore<PageId | null>(() => null),
+    sheets: createStore<readonly OpenSheet[]>(() => []),
+    ticker: createTicker(),
+    toast: createStore<Toast | null>(() => null),
+  };
+}

@@ -1,0 +1,53 @@
+import { MINUTE_MS, SECOND_MS } from '../../lib/time/durations';
+import { createEmitter, type Unsubscribe } from '../../services/subscription';
+
+export const TICK_INTERVALS_MS = { minute: MINUTE_MS, second: SECOND_MS };
+
+export type TickResolution = keyof typeof TICK_INTERVALS_MS;
+
+/** Drives every clock from one timeout, aligned to the finest resolution that has a listener. */
+export interface Ticker {
+  subscribe: (resolution: TickResolution, listener: () => void) => Unsubscribe;
+  /** Ticks now and realigns. Timeouts do not run while the app is suspended. */
+  emitTick: () => void;
+}
+
+export function createTicker(): Ticker {
+  const emitters = { minute: createEmitter(), second: createEmitter() };
+  const getMinuteIndex = (): number => Math.floor(Date.now() / MINUTE_MS);
+  let lastMinuteIndex = getMinuteIndex();
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function getIntervalMs(): number | null {
+    if (emitters.second.countListeners() > 0) return SECOND_MS;
+    return emitters.minute.countListeners() > 0 ? MINUTE_MS : null;
+  }
+
+  function scheduleTick(): void {
+    clearTimeout(timeoutId);
+    const intervalMs = getIntervalMs();
+    if (intervalMs === null) return;
+    const isOverdue = getMinuteIndex() !== lastMinuteIndex;
+    timeoutId = setTimeout(emitTick, isOverdue ? 0 : intervalMs - (Date.now() % intervalMs));
+  }
+
+  function emitTick(): void {
+    const hasMinuteChanged = getMinuteIndex() !== lastMinuteIndex;
+    lastMinuteIndex = getMinuteIndex();
+    scheduleTick();
+    emitters.second.emitEvent();
+    if (hasMinuteChanged) emitters.minute.emitEvent();
+  }
+
+  return {
+    emitTick,
+    subscribe: (resolution, listener) => {
+      const unsubscribe = emitters[resolution].subscribe(listener);
+      scheduleTick();
+      return () => {
+        unsubscribe();
+        scheduleTick();
+      };
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { z } from 'zod';
+
+import { savedCitySchema } from '../lib/cities/city';
+import { formDraftSchema } from '../lib/forms/formDraft';
+import { widgetPlacementSchema } from '../lib/layout/placement';
+import { noteSchema } from '../lib/notes/note';
+import { profileSchema } from '../lib/profiles/profile';
+import { screenSettingsSchema } from '../lib/settings/screenSettings';
+import { weatherCacheSchema } from '../lib/weather/forecast';
+import type { KeyValueStorage } from '../services/system';
+import { loadRecordStore, type RecordStore } from './persistence/recordStore';
+import type { StoreDefinition } from './persistence/storedValue';
+import type { WriteQueue } from './persistence/writeQueue';
+
+function defineStore<Item>(
+  name: string,
+  schema: z.ZodType<Item>,
+  getId: (record: Item) => string,
+): StoreDefinition<Item> {
+  return { key: `sconce.${name}`, schema, getId };
+}
+
+/** Every persisted store. A record with a `profileId` belongs to that profile; any other, to the device. */
+export const STORE_DEFINITIONS = {
+  formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
+  notes: defineStore('notes', noteSchema, ({ id }) => id),
+  profiles: defineStore('profiles', profileSchema, ({ id }) => id),
+  savedCities: defineStore('savedCities', savedCitySchema, ({ id }) => id),
+  screenSettings: defineStore('screenSettings', screenSettingsSchema, ({ profileId }) => profileId),
+  weatherCache: defineStore('weatherCache', weatherCacheSchema, ({ locationKey }) => locationKey),
+  widgets: defineStore('widgets', widgetPlacementSchema, ({ id }) => id),
+};
+
+export type StoreName = keyof typeof STORE_DEFINITIONS;
+
+export type StoreRecord<Name extends StoreName> = z.output<(typeof STORE_DEFINITIONS)[Name]['schema']>;
+
+export type Stores = { [Name in StoreName]: RecordStore<StoreRecord<Name>> };
+
+export async function loadStores(storage: KeyValueStorage, writeQueue: WriteQueue): Promise<Stores> {
+  // Object.entries loses the pairing of each name with its record type, which the assertions restore.
+  const entries = await Promise.all(
+    Object.entries(STORE_DEFINITIONS).map(async ([name, definition]) => [
+      name,
+      await loadRecordStore(definition as StoreDefinition<unknown>, storage, writeQueue),
+    ]),
+  );
+  return Object.fromEntries(entries) as Stores;
+}
