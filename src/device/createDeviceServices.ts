@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { deviceBrowser } from './browser';
+import { BUILD_SETTINGS, type BuildSettings } from './buildSettings';
+import { deviceConnectivity } from './connectivity';
+import { deviceCrypto } from './crypto';
+import { deviceDialogs } from './dialogs';
+import { deviceHaptics } from './haptics';
+import { HiddenSystemBars } from './HiddenSystemBars';
+import { deviceKeepAwake } from './keepAwake';
+import { deviceLifecycle } from './lifecycle';
+import { deviceLocale } from './locale';
+import { deviceLocation } from './location';
+import { NativeOverlayWindow } from './NativeOverlayWindow';
+import { NativePagerView } from './NativePagerView';
+import { devicePermissions } from './permissions';
+import { createHttpClient } from '../api/httpClient';
+import { createWeatherSource } from '../api/weather/createWeatherSource';
+import type { Services } from '../services/Services';
+
+export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): Services {
+  const http = createHttpClient({ userAgent: settings.userAgent });
+  return {
+    browser: deviceBrowser,
+    connectivity: deviceConnectivity,
+    crypto: deviceCrypto,
+    dialogs: deviceDialogs,
+    haptics: deviceHaptics,
+    keepAwake: deviceKeepAwake,
+    lifecycle: deviceLifecycle,
+    locale: deviceLocale,
+    location: deviceLocation,
+    permissions: devicePermissions,
+    storage: AsyncStorage,
+    weather: createWeatherSource(http, settings.weatherEndpoints),
+    HiddenSystemBars,
+    OverlayWindow: NativeOverlayWindow,
+    PagerView: NativePagerView,
+  };
+}

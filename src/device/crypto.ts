@@ -1,0 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+
+import type { CryptoService } from '../services/system';
+
+export const deviceCrypto: CryptoService = { createId: randomUUID };

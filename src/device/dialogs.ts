@@ -1,0 +1,22 @@
+import { Alert } from 'react-native';
+
+import type { DialogService } from '../services/system';
+
+export const deviceDialogs: DialogService = {
+  confirmAction: ({ title, message, confirmLabel, isDestructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

@@ -1,0 +1,34 @@
+import * as Calendar from 'expo-calendar';
+import * as Contacts from 'expo-contacts';
+import * as Location from 'expo-location';
+import * as MediaLibrary from 'expo-media-library';
+import { Linking, Platform } from 'react-native';
+
+import { adaptExpoPermission, UNSUPPORTED_PERMISSION, type PermissionAdapter } from './permissionAdapter';
+import type { PermissionName } from '../lib/permissions/access';
+import type { PermissionService } from '../services/system';
+
+const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
+  home: UNSUPPORTED_PERMISSION,
+  location: adaptExpoPermission(
+    Location.getForegroundPermissionsAsync,
+    Location.requestForegroundPermissionsAsync,
+  ),
+  music: UNSUPPORTED_PERMISSION,
+  calendar: adaptExpoPermission(Calendar.getCalendarPermissions, Calendar.requestCalendarPermissions),
+  reminders:
+    Platform.OS === 'ios'
+      ? adaptExpoPermission(Calendar.getRemindersPermissions, Calendar.requestRemindersPermissions)
+      : UNSUPPORTED_PERMISSION,
+  photos: adaptExpoPermission(
+    () => MediaLibrary.getPermissionsAsync(false, ['photo']),
+    () => MediaLibrary.requestPermissionsAsync(false, ['photo']),
+  ),
+  contacts: adaptExpoPermission(Contacts.getPermissionsAsync, Contacts.requestPermissionsAsync),
+};
+
+export const devicePermissions: PermissionService = {
+  getStatus: (name) => PERMISSION_ADAPTERS[name].getStatus(),
+  requestAccess: (name) => PERMISSION_ADAPTERS[name].requestAccess(),
+  openSystemSettings: () => Linking.openSettings(),
+};
