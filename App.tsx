@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createQueryClient } from './src/hooks/system/queryClient';
+import { AppShell } from './src/navigation/AppShell';
+import type { Services } from './src/services/Services';
+import { ServicesContext } from './src/services/useServices';
+import { AppStateContext, loadAppState, type AppState } from './src/store/appState';
+import { loadFonts } from './src/theme/fonts';
+import { SPLASH_COLOR } from './src/theme/palettes';
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  const [appState, setAppState] = useState<AppState | null>(null);
+
+  useEffect(() => {
+    void Promise.all([loadAppState(services), Promise.allSettled([loadFonts()])]).then(([state]) =>
+      setAppState(state),
+    );
+  }, [services]);
+
+  useEffect(() => appState?.writeQueue.cancelRetry, [appState]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <QueryClientProvider client={queryClient}>
+              <AppStateContext value={appState}>{appState ? <AppShell /> : null}</AppStateContext>
+            </QueryClientProvider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1, backgroundColor: SPLASH_COLOR } });

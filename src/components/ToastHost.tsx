@@ -1,0 +1,110 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from './Button';
+import { Entrance } from './Entrance';
+import { Text } from './Text';
+import { useAppState, useSession } from '../store/appState';
+import type { Toast } from '../store/session/session';
+import { ThemeScope, useTheme } from '../theme/ThemeProvider';
+import { FLOATING_SHADOW, HEADER_HEIGHT, SPACING } from '../theme/tokens';
+import { useScreenLayout } from '../theme/useScreenLayout';
+
+const TOAST_DURATION_MS = 6000;
+
+function ToastView({ message, action }: Toast): ReactNode {
+  const { colors } = useTheme();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  return (
+    <Entrance
+      offsetY={16}
+      style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.control }]}
+    >
+      <Text role="alert" weight="medium" style={styles.message}>
+        {message}
+      </Text>
+      {action ? <Button label={action.label} variant="tinted" onPress={action.onPress} /> : null}
+    </Entrance>
+  );
+}
+
+function TransientToast(): ReactNode {
+  const toastStore = useSession().toast;
+  const toast = useStore(toastStore);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeoutId = setTimeout(() => toastStore.setState(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, toastStore]);
+
+  if (!toast) return null;
+  const { message, action } = toast;
+  const runAction = (): void => {
+    toastStore.setState(null);
+    action?.onPress();
+  };
+  return (
+    <ToastView message={message} action={action ? { label: action.label, onPress: runAction } : undefined} />
+  );
+}
+
+/** Storage problems stay on screen until they are resolved or acknowledged. */
+function StorageNotice(): ReactNode {
+  const { stores, writeQueue } = useAppState();
+  const hasFailedWrite = useStore(writeQueue.status, (status) => status.hasFailedWrite);
+  const [hasUnreadableData, setHasUnreadableData] = useState(() =>
+    Object.values(stores).some((store) => store.hasUnreadableData),
+  );
+
+  if (hasFailedWrite) {
+    return (
+      <ToastView
+        message="Couldn’t save your latest changes. Check that this device has free space."
+        action={{ label: 'Try again', onPress: () => void writeQueue.flushWrites() }}
+      />
+    );
+  }
+  return hasUnreadableData ? (
+    <ToastView
+      message="Some saved items couldn’t be opened. They have been kept."
+      action={{ label: 'OK', onPress: () => setHasUnreadableData(false) }}
+    />
+  ) : null;
+}
+
+export function ToastHost(): ReactNode {
+  const { safePadding } = useScreenLayout();
+  return (
+    <ThemeScope isDark>
+      <View style={[styles.host, safePadding]}>
+        <StorageNotice />
+        <TransientToast />
+      </View>
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: HEADER_HEIGHT,
+    alignItems: 'center',
+    gap: SPACING.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: 58,
+    padding: 6,
+    borderWidth: 1,
+    borderRadius: 29,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,11 @@
+import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
+import { useSystemEvents } from '../hooks/system/useSystemEvents';
+import { useWakeLock } from '../hooks/system/useWakeLock';
+
+/** Runs the effects that last as long as the app, whichever screen or profile is showing. */
+export function AppEffects(): null {
+  useSystemEvents();
+  useWakeLock('display');
+  useIdleTimeout();
+  return null;
+}

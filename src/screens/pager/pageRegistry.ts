@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../../components/Icon';
+import type { AccentName } from '../../lib/appearance/appearance';
+import type { PageId } from '../../lib/pages/pageIds';
+import { AREA_ACCENTS } from '../../theme/palettes';
+import { HomePage } from '../home/HomePage';
+import { TodayPage } from '../today/TodayPage';
+
+interface PageDefinition {
+  title: string;
+  icon: IconName;
+  /** Null uses the theme's accent. */
+  accentName: AccentName | null;
+  /** Whether the page draws its own dark background in every theme. */
+  isDark?: boolean;
+  /** Renders a `PageFrame`. */
+  Page: ComponentType;
+}
+
+export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
+  today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
+  home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+};

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { WidgetTile } from './WidgetTile';
+import { sortInReadingOrder } from '../../lib/layout/grid';
+import { createGridGeometry, getRectFrame } from '../../lib/layout/gridGeometry';
+import type { Layout } from '../../lib/layout/placement';
+import { reflowLayout } from '../../lib/layout/reflow';
+import { useScreenLayout } from '../../theme/useScreenLayout';
+
+const PHONE_CELL_HEIGHT = 76;
+
+/** A tablet shows the stored grid, transposed in portrait. A phone reflows it into scrolling columns. */
+export function WidgetGrid({ layout }: { layout: Layout }): ReactNode {
+  const { isPhone, isLandscape, isGridTransposed, pageSize, gap } = useScreenLayout();
+
+  if (!isPhone) {
+    const geometry = createGridGeometry(pageSize, gap, isGridTransposed);
+    return sortInReadingOrder(layout).map((placement) => (
+      <WidgetTile key={placement.id} placement={placement} frame={getRectFrame(placement, geometry)} />
+    ));
+  }
+
+  const items = reflowLayout(layout, {
+    columnCount: isLandscape ? 4 : 2,
+    width: pageSize.width,
+    maxRowHeight: pageSize.height,
+    cellHeight: PHONE_CELL_HEIGHT,
+    gap,
+  });
+  const height = Math.max(...items.map(({ frame }) => frame.y + frame.height));
+  return (
+    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={{ height }}>
+      {items.map(({ rect, frame }) => (
+        <WidgetTile key={rect.id} placement={rect} frame={frame} />
+      ))}
+    </ScrollView>
+  );
+}

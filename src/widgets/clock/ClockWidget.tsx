@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { DigitalClock } from '../../components/clock/DigitalClock';
+import { FieldGroup } from '../../components/FieldGroup';
+import { ToggleRow } from '../../components/ToggleRow';
+import { defineWidget, type WidgetOptionsProps, type WidgetProps } from '../defineWidget';
+
+const configSchema = z.object({ hasDate: z.boolean().default(true) });
+
+type ClockConfig = z.infer<typeof configSchema>;
+
+function ClockWidget({ config, size }: WidgetProps<ClockConfig>): ReactNode {
+  const padding = Math.min(size.width, size.height, 140) * 0.1;
+  return (
+    <View style={{ padding }}>
+      <DigitalClock
+        size={{ width: size.width - 2 * padding, height: size.height - 2 * padding }}
+        hasDate={config.hasDate}
+      />
+    </View>
+  );
+}
+
+function ClockOptions({ config, onChange }: WidgetOptionsProps<ClockConfig>): ReactNode {
+  return (
+    <FieldGroup>
+      <ToggleRow label="Show the date" isOn={config.hasDate} onChange={(hasDate) => onChange({ hasDate })} />
+    </FieldGroup>
+  );
+}
+
+export const clockWidget = defineWidget({
+  title: 'Clock',
+  description: 'The time and date',
+  icon: 'clock-outline',
+  accentName: null,
+  sizeLimits: { minimum: { w: 2, h: 1 }, default: { w: 4, h: 3 }, maximum: { w: 12, h: 8 } },
+  targetPageId: null,
+  configSchema,
+  Content: ClockWidget,
+  Options: ClockOptions,
+});
