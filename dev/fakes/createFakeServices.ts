@@ -1,0 +1,60 @@
+import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
+import { InlineOverlayWindow } from './InlineOverlayWindow';
+import { PagingList } from './PagingList';
+import { createFakePermissions, type FakePermissions } from './permissions';
+import { addWriteFaults } from './storage';
+import {
+  createFakeConnectivity,
+  createFakeDialogs,
+  createFakeKeepAwake,
+  createFakeLifecycle,
+  fakeCrypto,
+  type FakeDialogs,
+  type FakeKeepAwake,
+  type FakeLifecycle,
+} from './system';
+import { createFakeLocationSource, createFakeWeatherSource } from './weather';
+import type { AccessStatus } from '../../src/lib/permissions/access';
+import type { Services } from '../../src/services/Services';
+import type { KeyValueStorage, Locale } from '../../src/services/system';
+
+export interface FakeServiceOptions {
+  accessStatus: AccessStatus;
+  householdSize: HouseholdSize;
+  isOnline: boolean;
+  locale: Locale;
+  storage: KeyValueStorage;
+}
+
+/** `Services`, with the controls that the control panel and the tests use. */
+export interface FakeServices extends Services {
+  context: FakeContext;
+  dialogs: FakeDialogs;
+  keepAwake: FakeKeepAwake;
+  lifecycle: FakeLifecycle;
+  permissions: FakePermissions;
+}
+
+export function createFakeServices(options: FakeServiceOptions): FakeServices {
+  const context = createFakeContext(options.householdSize, options.isOnline);
+  const lifecycle = createFakeLifecycle();
+  const permissions = createFakePermissions(options.accessStatus, lifecycle);
+  return {
+    context,
+    browser: { openUrl: () => Promise.resolve() },
+    connectivity: createFakeConnectivity(context),
+    crypto: fakeCrypto,
+    dialogs: createFakeDialogs(),
+    haptics: { playEffect: () => undefined },
+    keepAwake: createFakeKeepAwake(),
+    lifecycle,
+    locale: { getLocale: () => options.locale },
+    location: createFakeLocationSource(context),
+    permissions,
+    storage: addWriteFaults(options.storage, context),
+    weather: createFakeWeatherSource(context),
+    HiddenSystemBars: () => null,
+    OverlayWindow: InlineOverlayWindow,
+    PagerView: PagingList,
+  };
+}

@@ -1,0 +1,30 @@
+import type { FakeContext } from './fakeContext';
+import { foldText } from '../../src/lib/text';
+import type { LocationSource, WeatherSource } from '../../src/services/weather';
+import { BRISTOL, SAMPLE_CITY_RESULTS } from '../sample/cities';
+import { buildSampleForecast } from '../sample/forecast';
+
+export function createFakeWeatherSource(context: FakeContext): WeatherSource {
+  return {
+    fetchForecast: async (coordinates) => {
+      await context.simulateNetworkCall('weather');
+      return buildSampleForecast(coordinates, new Date());
+    },
+    searchCities: async (query) => {
+      await context.simulateNetworkCall('weather');
+      const [name = '', qualifier = ''] = query.split(',').map(foldText);
+      return SAMPLE_CITY_RESULTS.filter(
+        ({ city, region }) => foldText(city.name).startsWith(name) && foldText(region).includes(qualifier),
+      );
+    },
+  };
+}
+
+export function createFakeLocationSource(context: FakeContext): LocationSource {
+  return {
+    getCoordinates: async () => {
+      await context.simulateCall('location');
+      return { lat: BRISTOL.lat, lon: BRISTOL.lon };
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { BRISTOL, LISBON, TOKYO } from './cities';
+import { buildSampleForecast } from './forecast';
+import { buildSampleNotes } from './notes';
+import { getLocationKey } from '../../src/lib/cities/city';
+import type { WidgetPlacement } from '../../src/lib/layout/placement';
+import { createSharedProfile, SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
+import type { HouseholdSize } from '../fakes/fakeContext';
+import type { StoredRecords } from '../fakes/storage';
+
+const SAMPLE_LAYOUT: Omit<WidgetPlacement, 'id' | 'profileId'>[] = [
+  { type: 'clock', x: 0, y: 0, w: 4, h: 3, config: {} },
+  { type: 'weather', x: 4, y: 0, w: 4, h: 3, config: { city: BRISTOL } },
+  { type: 'weather', x: 8, y: 0, w: 4, h: 4, config: { city: LISBON } },
+  { type: 'notes', x: 0, y: 3, w: 8, h: 5, config: {} },
+  { type: 'weather', x: 8, y: 4, w: 4, h: 4, config: { city: TOKYO } },
+];
+
+export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): StoredRecords {
+  const profileId = SHARED_PROFILE_ID;
+  const cities = [BRISTOL, LISBON, TOKYO];
+  const fetchedAt = subMinutes(now, 10);
+  return {
+    notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
+    profiles: [createSharedProfile(now)],
+    savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
+    weatherCache: cities.map((city) => ({
+      ...buildSampleForecast(city, fetchedAt),
+      locationKey: getLocationKey(city),
+      fetchedAt: fetchedAt.toISOString(),
+    })),
+    widgets: SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `widget-${index}`, profileId })),
+  };
+}

@@ -1,0 +1,35 @@
+import 'react-native-gesture-handler/jestSetup';
+import './renderRecorder';
+
+import fc from 'fast-check';
+import { format } from 'node:util';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+fc.configureGlobal({ seed: 20270409 });
+
+// A warning or error on the console fails the test. A test that expects one replaces the spy's implementation.
+let consoleMessages = [];
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const method of ['error', 'warn']) {
+    jest.spyOn(console, method).mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+  globalThis.setProcessTimeZone();
+  expect(consoleMessages).toEqual([]);
+});
