@@ -79,6 +79,7 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'max-lines': ['error', 400],
       'import/order': [
         'error',

@@ -2,10 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { serializePins } from './fakes/security';
 import { serializeRecords, type StoredRecords } from './fakes/storage';
 import { LOCALES } from './fakes/system';
 import type { LaunchOptions } from './launchOptions';
 import { addLiveProviders } from './liveProviders';
+import { SAMPLE_PINS } from './sample/profiles';
 import { SCENARIOS } from './scenarios';
 import { deviceBrowser } from '../src/device/browser';
 import type { KeyValueStorage } from '../src/services/system';
@@ -24,8 +26,7 @@ function getKeyPrefix({ scenario, theme, fontScale }: LaunchOptions): string {
   return `dev/${scenario}/${theme}/${fontScale}/`;
 }
 
-/** Storage that starts with the scenario's records and keeps changes across a reload. */
-function createScenarioStorage(options: LaunchOptions): KeyValueStorage {
+function buildInitialRecords(options: LaunchOptions): StoredRecords {
   const { profiles = [], ...records } = {
     ...SCENARIOS[options.scenario].buildRecords(new Date()),
     ...devGlobals.recordOverrides,
@@ -35,8 +36,11 @@ function createScenarioStorage(options: LaunchOptions): KeyValueStorage {
       ? { ...profile, themeId: options.theme, fontScale: options.fontScale }
       : profile,
   );
-  const initialValues = serializeRecords({ ...records, profiles: themedProfiles });
-  const prefix = getKeyPrefix(options);
+  return { ...records, profiles: themedProfiles };
+}
+
+/** Storage that starts with `initialValues` and keeps changes across a reload. */
+function createSeededStorage(prefix: string, initialValues: Map<string, string>): KeyValueStorage {
   return {
     getItem: async (key) => (await AsyncStorage.getItem(prefix + key)) ?? initialValues.get(key) ?? null,
     setItem: (key, value) => AsyncStorage.setItem(prefix + key, value),
@@ -52,7 +56,8 @@ export function startDevSession(options: LaunchOptions): DevSession {
     householdSize,
     isOnline,
     locale: LOCALES[options.locale],
-    storage: createScenarioStorage(options),
+    secureStorage: createSeededStorage(`${getKeyPrefix(options)}secure/`, serializePins(SAMPLE_PINS)),
+    storage: createSeededStorage(getKeyPrefix(options), serializeRecords(buildInitialRecords(options))),
   });
   const services = { ...addLiveProviders(fakes, usesLiveProviders), browser: deviceBrowser };
   devGlobals.fakeServices = services;

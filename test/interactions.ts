@@ -92,3 +92,10 @@ export function setFaultMode(services, target, mode) {
 export function setLifecycleState(services, state) {
   return runAction(() => services.lifecycle.setState(state));
 }
+
+/** Sets the `DateTimeInput` with `label` to "HH:mm" or "yyyy-MM-dd". */
+export async function pickDateTime(label, text) {
+  await pressButton(new RegExp(`^${label}, `));
+  await typeText('System picker stand-in', text);
+  await pressButton('Save');
+}

@@ -22,6 +22,7 @@ fc.configureGlobal({ seed: 20270409 });
 let consoleMessages = [];
 
 beforeEach(() => {
+  jest.useRealTimers();
   consoleMessages = [];
   for (const method of ['error', 'warn']) {
     jest.spyOn(console, method).mockImplementation((...args) => consoleMessages.push(format(...args)));
@@ -29,7 +30,6 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   globalThis.setProcessTimeZone();
   expect(consoleMessages).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { useTheme } from '../../src/theme/ThemeProvider';
 import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
 import type { DevSession } from '../devSession';
 import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
+import { ProfileControls } from './ProfileControls';
 import { ServiceControls } from './ServiceControls';
 
 interface ControlPanelProps {
@@ -53,6 +54,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
             />
           ))}
         </FieldGroup>
+        <ProfileControls services={session.services} />
         <ServiceControls session={session} />
       </ScrollView>
     </View>

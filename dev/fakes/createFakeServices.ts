@@ -2,17 +2,18 @@ import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeC
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
 import {
   createFakeConnectivity,
   createFakeDialogs,
   createFakeKeepAwake,
   createFakeLifecycle,
-  fakeCrypto,
   type FakeDialogs,
   type FakeKeepAwake,
   type FakeLifecycle,
 } from './system';
+import { TypedDateTimePicker } from './TypedDateTimePicker';
 import { createFakeLocationSource, createFakeWeatherSource } from './weather';
 import type { AccessStatus } from '../../src/lib/permissions/access';
 import type { Services } from '../../src/services/Services';
@@ -23,6 +24,7 @@ export interface FakeServiceOptions {
   householdSize: HouseholdSize;
   isOnline: boolean;
   locale: Locale;
+  secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
 }
 
@@ -32,6 +34,7 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogs;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
+  ownerAuthentication: FakeOwnerAuthentication;
   permissions: FakePermissions;
 }
 
@@ -50,9 +53,12 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     lifecycle,
     locale: { getLocale: () => options.locale },
     location: createFakeLocationSource(context),
+    ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
+    secureStorage: options.secureStorage,
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),
+    DateTimePicker: TypedDateTimePicker,
     HiddenSystemBars: () => null,
     OverlayWindow: InlineOverlayWindow,
     PagerView: PagingList,

@@ -4,7 +4,6 @@ import type { FakeContext } from './fakeContext';
 import type {
   Confirmation,
   ConnectivitySource,
-  CryptoService,
   DialogService,
   KeepAwakeService,
   LifecycleSource,
@@ -66,5 +65,3 @@ export function createFakeDialogs(): FakeDialogs {
     },
   };
 }
-
-export const fakeCrypto: CryptoService = { createId: () => Math.random().toString(36).slice(2) };

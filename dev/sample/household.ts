@@ -3,9 +3,10 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { BRISTOL, LISBON, TOKYO } from './cities';
 import { buildSampleForecast } from './forecast';
 import { buildSampleNotes } from './notes';
+import { buildSampleProfiles } from './profiles';
 import { getLocationKey } from '../../src/lib/cities/city';
 import type { WidgetPlacement } from '../../src/lib/layout/placement';
-import { createSharedProfile, SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
+import { SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
 import type { HouseholdSize } from '../fakes/fakeContext';
 import type { StoredRecords } from '../fakes/storage';
 
@@ -20,16 +21,19 @@ const SAMPLE_LAYOUT: Omit<WidgetPlacement, 'id' | 'profileId'>[] = [
 export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): StoredRecords {
   const profileId = SHARED_PROFILE_ID;
   const cities = [BRISTOL, LISBON, TOKYO];
+  const profiles = buildSampleProfiles(now, householdSize);
   const fetchedAt = subMinutes(now, 10);
   return {
     notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
-    profiles: [createSharedProfile(now)],
+    profiles,
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
     weatherCache: cities.map((city) => ({
       ...buildSampleForecast(city, fetchedAt),
       locationKey: getLocationKey(city),
       fetchedAt: fetchedAt.toISOString(),
     })),
-    widgets: SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `widget-${index}`, profileId })),
+    widgets: profiles.flatMap(({ id }) =>
+      SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `${id}-widget-${index}`, profileId: id })),
+    ),
   };
 }

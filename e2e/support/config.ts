@@ -33,7 +33,7 @@ export const BASE_CONFIG = {
     timezoneId: 'Europe/London',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-lcd-text', '--font-render-hinting=none'],
+      args: ['--disable-gpu', '--disable-lcd-text', '--font-render-hinting=none'],
     },
   },
 };

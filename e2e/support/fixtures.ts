@@ -67,3 +67,9 @@ export async function openLayoutEditor(page) {
   await pressButton(page, 'Edit Today');
   await page.getByTestId('trash-target').waitFor();
 }
+
+export async function openSettings(page, sectionTitle) {
+  await pressButton(page, /^Profile menu/);
+  await pressButton(page, 'Settings');
+  if (sectionTitle) await pressButton(page, sectionTitle);
+}

@@ -3,6 +3,7 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { GLOW_OPACITY } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
 
 /** The theme's page background. Dark themes have a glow of the area's accent at top left. */
@@ -15,7 +16,7 @@ export function Background(): ReactNode {
         <Svg width="100%" height="100%">
           <Defs>
             <RadialGradient id={glowId} cx="8%" cy="0%" r="70%">
-              <Stop offset={0} stopColor={colors.accent} stopOpacity={0.15} />
+              <Stop offset={0} stopColor={colors.accent} stopOpacity={GLOW_OPACITY} />
               <Stop offset={1} stopColor={colors.accent} stopOpacity={0} />
             </RadialGradient>
           </Defs>

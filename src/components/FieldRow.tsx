@@ -7,6 +7,8 @@ import { Touchable } from './Touchable';
 import type { ColorRole } from '../theme/themes';
 import { CARD_PADDING, SPACING } from '../theme/tokens';
 
+export const FIELD_ROW_HEIGHT = 58;
+
 export interface FieldRowProps extends PropsWithChildren {
   label: string;
   labelColor?: ColorRole;
@@ -98,7 +100,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 58,
+    minHeight: FIELD_ROW_HEIGHT,
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 7,
   },

@@ -11,9 +11,12 @@ import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeOverlayWindow } from './NativeOverlayWindow';
 import { NativePagerView } from './NativePagerView';
+import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
+import { deviceSecureStorage } from './secureStorage';
 import { createHttpClient } from '../api/httpClient';
 import { createWeatherSource } from '../api/weather/createWeatherSource';
 import type { Services } from '../services/Services';
@@ -30,9 +33,12 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
     location: deviceLocation,
+    ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
+    secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
     weather: createWeatherSource(http, settings.weatherEndpoints),
+    DateTimePicker: NativeDateTimePicker,
     HiddenSystemBars,
     OverlayWindow: NativeOverlayWindow,
     PagerView: NativePagerView,

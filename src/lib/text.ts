@@ -21,3 +21,7 @@ export function getLengthError(text: string, maxLength: number): string | null {
   const excessCount = countCharacters(text.trim()) - maxLength;
   return excessCount > 0 ? `Too long by ${excessCount}. The limit is ${maxLength} characters.` : null;
 }
+
+export function formatPercentage(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

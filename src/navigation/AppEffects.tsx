@@ -1,3 +1,4 @@
+import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
 import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
 import { useSystemEvents } from '../hooks/system/useSystemEvents';
 import { useWakeLock } from '../hooks/system/useWakeLock';
@@ -7,5 +8,6 @@ export function AppEffects(): null {
   useSystemEvents();
   useWakeLock('display');
   useIdleTimeout();
+  useProfileAutoLock();
   return null;
 }

@@ -12,6 +12,7 @@ import { useIsForeground } from '../hooks/system/useIsForeground';
 import { VisibilityScope } from '../hooks/ui/visibility';
 import { MAX_FONT_SCALE } from '../lib/appearance/appearance';
 import { clampNumber } from '../lib/math';
+import { PrivacyCover } from '../screens/profiles/PrivacyCover';
 import { useServices } from '../services/useServices';
 import { useSession } from '../store/appState';
 import { ThemeProvider, useTheme } from '../theme/ThemeProvider';
@@ -64,6 +65,7 @@ export function AppShell(): ReactNode {
                 <RootNavigator />
               </SheetHost>
               <ToastHost />
+              <PrivacyCover />
             </OverlayHost>
           </ActivityObserver>
         </ThemedNavigationContainer>

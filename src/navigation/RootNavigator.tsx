@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 
 import { ScreenBoundary } from './ScreenBoundary';
 import type { RootStackParamList } from './types';
+import { useActiveProfileId } from '../hooks/profiles/useActiveProfile';
 import { useIsOnboarded } from '../hooks/profiles/useOnboarding';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
+import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Every screen is a card: a native modal presentation would cover sheets and toasts. */
 export function RootNavigator(): ReactNode {
+  const profileId = useActiveProfileId();
   const isOnboarded = useIsOnboarded();
   return (
     <Stack.Navigator
@@ -19,14 +23,17 @@ export function RootNavigator(): ReactNode {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       {isOnboarded ? (
-        <>
+        // A new key discards every screen of the previous profile, with its state.
+        <Stack.Group navigationKey={profileId}>
           <Stack.Screen name="Pager" component={PagerScreen} options={{ animation: 'fade' }} />
           <Stack.Screen
             name="LayoutEditor"
             component={LayoutEditorScreen}
             options={{ animation: 'fade', gestureEnabled: false }}
           />
-        </>
+          <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+        </Stack.Group>
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}

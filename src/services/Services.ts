@@ -9,6 +9,7 @@ import type {
   KeyValueStorage,
   LifecycleSource,
   LocaleSource,
+  OwnerAuthenticationService,
   PermissionService,
 } from './system';
 import type { LocationSource, WeatherSource } from './weather';
@@ -24,7 +25,9 @@ export interface Services extends NativeViews {
   lifecycle: LifecycleSource;
   locale: LocaleSource;
   location: LocationSource;
+  ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
+  secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
   weather: WeatherSource;
 }

@@ -53,7 +53,16 @@ export interface HapticsService {
 }
 
 export interface CryptoService {
+  /** Returns a random identifier that is also fit to be a salt. */
   createId: () => string;
+  hashText: (text: string) => Promise<string>;
+}
+
+export type AuthenticationOutcome = 'authenticated' | 'failed' | 'noPasscode';
+
+export interface OwnerAuthenticationService {
+  /** Asks for the device's passcode or biometrics. */
+  authenticateOwner: (promptMessage: string) => Promise<AuthenticationOutcome>;
 }
 
 export interface BrowserService {

@@ -18,7 +18,7 @@ export interface AppState {
 export async function loadAppState(services: Services): Promise<AppState> {
   const writeQueue = createWriteQueue();
   const stores = await loadStores(services.storage, writeQueue);
-  return { stores, writeQueue, session: createSession(services) };
+  return { stores, writeQueue, session: createSession(services, stores) };
 }
 
 export const AppStateContext = createContext<AppState | null>(null);

@@ -4,7 +4,8 @@ import { savedCitySchema } from '../lib/cities/city';
 import { formDraftSchema } from '../lib/forms/formDraft';
 import { widgetPlacementSchema } from '../lib/layout/placement';
 import { noteSchema } from '../lib/notes/note';
-import { profileSchema } from '../lib/profiles/profile';
+import { childLockSchema } from '../lib/pin/pinState';
+import { lastActiveProfileSchema, profileSchema } from '../lib/profiles/profile';
 import { screenSettingsSchema } from '../lib/settings/screenSettings';
 import { weatherCacheSchema } from '../lib/weather/forecast';
 import type { KeyValueStorage } from '../services/system';
@@ -22,7 +23,9 @@ function defineStore<Item>(
 
 /** Every persisted store. A record with a `profileId` belongs to that profile; any other, to the device. */
 export const STORE_DEFINITIONS = {
+  childLock: defineStore('childLock', childLockSchema, ({ id }) => id),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
+  lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
   notes: defineStore('notes', noteSchema, ({ id }) => id),
   profiles: defineStore('profiles', profileSchema, ({ id }) => id),
   savedCities: defineStore('savedCities', savedCitySchema, ({ id }) => id),

@@ -5,6 +5,7 @@ import type { AccentName } from '../lib/appearance/appearance';
 export type ColorScheme = 'dark' | 'light';
 
 export const SPLASH_COLOR = '#0A0D14';
+export const GLOW_OPACITY = 0.15;
 export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 export const INK = '#1A1D24';

@@ -26,6 +26,34 @@ export const THEME_DEFINITIONS: Record<ThemeId, ThemeDefinition> = {
     gradient: ['#F7F3EC', '#ECE6DC'],
     surface: '#F7F3EC',
   },
+  ember: {
+    name: 'Ember',
+    background: 'dark',
+    accentName: 'orange',
+    gradient: ['#231310', '#130B09'],
+    surface: '#2C1C18',
+  },
+  forest: {
+    name: 'Forest',
+    background: 'dark',
+    accentName: 'green',
+    gradient: ['#0C1C16', '#07110D'],
+    surface: '#15261F',
+  },
+  blossom: {
+    name: 'Blossom',
+    background: 'light',
+    accentName: 'pink',
+    gradient: ['#FEF0F3', '#F5E1E8'],
+    surface: '#FEF0F3',
+  },
+  photo: {
+    name: 'Your photo',
+    background: 'photo',
+    accentName: 'amber',
+    gradient: ['#1A1229', '#0E0A18'],
+    surface: '#221D31',
+  },
 };
 
 export type ColorRole = keyof SchemeColors | 'accent' | 'surface';

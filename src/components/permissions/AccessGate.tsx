@@ -8,6 +8,7 @@ import { hasAccess, type PermissionName } from '../../lib/permissions/access';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
+import { useChildLockGuard } from '../pin/usePinGuards';
 import { SkeletonRows } from '../Skeleton';
 import { StateCard } from '../StateCard';
 
@@ -23,6 +24,7 @@ interface AccessGateProps extends PropsWithChildren {
 function HidePageButton({ pageId }: { pageId: PageId }): ReactNode {
   const pageCount = useEnabledPageIds().length;
   const setPageEnabled = useSetPageEnabled();
+  const requireChildLock = useChildLockGuard();
   const showToast = useShowToast();
 
   const hidePage = (): void => {
@@ -32,7 +34,9 @@ function HidePageButton({ pageId }: { pageId: PageId }): ReactNode {
       action: { label: 'Undo', onPress: () => setPageEnabled(pageId, true) },
     });
   };
-  return pageCount > 1 ? <Button label="Hide this page" variant="primary" onPress={hidePage} /> : null;
+  return pageCount > 1 ? (
+    <Button label="Hide this page" variant="primary" onPress={() => requireChildLock(hidePage)} />
+  ) : null;
 }
 
 /** Renders a page's `children` if `permission` is granted, and otherwise its allow-access or unsupported card. */

@@ -1,5 +1,6 @@
 import { getLocationKey, type City, type SavedCity } from '../../lib/cities/city';
 import { MAX_SAVED_CITY_COUNT } from '../../lib/limits';
+import { moveItem } from '../../lib/lists';
 import { useServices } from '../../services/useServices';
 import { useRecords, useStores } from '../../store/appState';
 import { useActiveProfileId } from '../profiles/useActiveProfile';
@@ -30,5 +31,27 @@ export function useSaveCity(): (city: City) => boolean {
     }
     savedCities.putRecord({ ...city, id: crypto.createId(), profileId });
     return true;
+  };
+}
+
+interface SavedCityEdits {
+  moveCity: (fromIndex: number, toIndex: number) => void;
+  removeCity: (city: SavedCity) => void;
+}
+
+export function useSavedCityEdits(): SavedCityEdits {
+  const { savedCities } = useStores();
+  const cities = useSavedCities();
+  const showToast = useShowToast();
+  return {
+    moveCity: (fromIndex, toIndex) =>
+      savedCities.updateRecords((records) => [
+        ...records.filter((record) => !cities.includes(record)),
+        ...moveItem(cities, fromIndex, toIndex),
+      ]),
+    removeCity: ({ id, name }) => {
+      const restoreCity = savedCities.removeRecord(id);
+      showToast({ message: `${name} removed`, action: { label: 'Undo', onPress: restoreCity } });
+    },
   };
 }

@@ -29,8 +29,8 @@ export function useNoteActions(): NoteActions {
       notes.putRecord({ ...identity, text: text.trim(), colour, updatedAt: new Date().toISOString() });
     },
     deleteNote: (note) => {
-      notes.removeRecord(note.id);
-      showToast({ message: 'Note deleted', action: { label: 'Undo', onPress: () => notes.putRecord(note) } });
+      const restoreNote = notes.removeRecord(note.id);
+      showToast({ message: 'Note deleted', action: { label: 'Undo', onPress: restoreNote } });
     },
   };
 }

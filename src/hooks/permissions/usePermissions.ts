@@ -3,6 +3,7 @@ import { useQueries, useQuery, useQueryClient, type UseQueryOptions } from '@tan
 import type { AccessStatus, PermissionName } from '../../lib/permissions/access';
 import type { PermissionService } from '../../services/system';
 import { useServices } from '../../services/useServices';
+import { useSession } from '../../store/appState';
 import { useShowToast } from '../ui/useShowToast';
 
 function getStatusQuery(permissions: PermissionService, name: PermissionName): UseQueryOptions<AccessStatus> {
@@ -34,11 +35,12 @@ export function useAccessStatuses(names: readonly PermissionName[]): (AccessStat
 /** Returns a function that shows the system prompt. It reports a failure to the user and never rejects. */
 export function useRequestAccess(): (name: PermissionName) => Promise<AccessStatus> {
   const { permissions } = useServices();
+  const { systemUi } = useSession();
   const queryClient = useQueryClient();
   const showToast = useShowToast();
 
   return async (name) => {
-    const status = await permissions.requestAccess(name).catch(() => {
+    const status = await systemUi.trackRequest(permissions.requestAccess(name)).catch(() => {
       showToast({ message: 'Couldn’t ask for access. You can allow it in your device’s Settings.' });
       return 'denied' as const;
     });
@@ -50,7 +52,11 @@ export function useRequestAccess(): (name: PermissionName) => Promise<AccessStat
 /** Returns a function that prompts if `name` was never requested, and otherwise opens system settings. */
 export function useResolveAccess(name: PermissionName): () => void {
   const { permissions } = useServices();
+  const { systemUi } = useSession();
   const status = useAccessStatus(name);
   const requestAccess = useRequestAccess();
-  return () => void (status === 'undetermined' ? requestAccess(name) : permissions.openSystemSettings());
+  return () =>
+    void (status === 'undetermined'
+      ? requestAccess(name)
+      : systemUi.trackRequest(permissions.openSystemSettings()));
 }

@@ -4,7 +4,7 @@ import { createSharedProfile, type Profile } from '../../lib/profiles/profile';
 import { useRecords, useSession, useStores } from '../../store/appState';
 
 /** Stands in during onboarding, and while the stored shared profile is unreadable. */
-const UNSAVED_SHARED_PROFILE = createSharedProfile(new Date(0));
+export const UNSAVED_SHARED_PROFILE = createSharedProfile(new Date(0));
 
 export function useActiveProfileId(): string {
   return useStore(useSession().activeProfileId);

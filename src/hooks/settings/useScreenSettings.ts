@@ -9,3 +9,13 @@ export function useScreenSettings(): ScreenSettings {
   );
   return settings ?? createScreenSettings(profileId);
 }
+
+export function useUpdateScreenSettings(): (patch: Partial<ScreenSettings>) => void {
+  const { screenSettings } = useStores();
+  const profileId = useActiveProfileId();
+  return (patch) =>
+    screenSettings.putRecord({
+      ...(screenSettings.findRecord(profileId) ?? createScreenSettings(profileId)),
+      ...patch,
+    });
+}

@@ -11,14 +11,19 @@ export interface FormDraft<Fields> {
   clearDraft: () => void;
 }
 
-/** Form state that the active profile keeps under `formKey` until `clearDraft`, also across a relaunch. */
+/**
+ * Form state that is kept under `formKey` until `clearDraft`, also across a relaunch. It belongs to
+ * `ownerProfileId`, which defaults to the active profile.
+ */
 export function useFormDraft<Fields extends object>(
   formKey: string,
   schema: z.ZodType<Fields>,
   initialFields: Fields,
+  ownerProfileId?: string,
 ): FormDraft<Fields> {
   const { formDrafts } = useStores();
-  const profileId = useActiveProfileId();
+  const activeProfileId = useActiveProfileId();
+  const profileId = ownerProfileId ?? activeProfileId;
   const id = `${profileId}/${formKey}`;
   const [fields, setFields] = useState(
     () => schema.safeParse(formDrafts.findRecord(id)?.value).data ?? initialFields,

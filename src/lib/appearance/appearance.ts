@@ -2,7 +2,7 @@ export const ACCENT_NAMES = ['blue', 'amber', 'orange', 'pink', 'green', 'violet
 
 export type AccentName = (typeof ACCENT_NAMES)[number];
 
-export const THEME_IDS = ['midnight', 'linen'] as const;
+export const THEME_IDS = ['midnight', 'linen', 'ember', 'forest', 'blossom', 'photo'] as const;
 
 export type ThemeId = (typeof THEME_IDS)[number];
 

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { timeOfDaySchema } from '../time/schemas';
 
+export const IDLE_MIN_RANGE = { minimum: 1, maximum: 60, step: 1 };
+export const DIM_LEVEL_RANGE = { minimum: 0.05, maximum: 1, step: 0.05 };
+
 const unitsSchema = z.enum(['metric', 'imperial']);
 
 export type Units = z.infer<typeof unitsSchema>;
@@ -9,10 +12,10 @@ export type Units = z.infer<typeof unitsSchema>;
 export const screenSettingsSchema = z.object({
   profileId: z.string().min(1),
   saverType: z.enum(['clock', 'photos']).default('clock'),
-  idleMin: z.int().min(1).max(60).default(10),
+  idleMin: z.int().min(IDLE_MIN_RANGE.minimum).max(IDLE_MIN_RANGE.maximum).default(10),
   dimStart: timeOfDaySchema.default('22:00'),
   dimEnd: timeOfDaySchema.default('06:00'),
-  dimLevel: z.number().min(0.05).max(1).default(0.1),
+  dimLevel: z.number().min(DIM_LEVEL_RANGE.minimum).max(DIM_LEVEL_RANGE.maximum).default(0.1),
   albumId: z.string().nullable().default(null),
   slideSec: z.int().min(5).max(300).default(30),
   /** Null follows the device's locale. */

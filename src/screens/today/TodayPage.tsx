@@ -5,6 +5,7 @@ import { useTodayLayout } from './useTodayLayout';
 import { WidgetGrid } from './WidgetGrid';
 import { Button } from '../../components/Button';
 import { PageFrame } from '../../components/PageFrame';
+import { useChildLockGuard } from '../../components/pin/usePinGuards';
 import { StateCard } from '../../components/StateCard';
 import { DefaultLongPressContext } from '../../components/Touchable';
 import { useTimeSelector } from '../../hooks/time/useNow';
@@ -13,6 +14,7 @@ import { useOpenLayoutEditor } from '../layoutEditor/useOpenLayoutEditor';
 
 function EmptyToday(): ReactNode {
   const openLayoutEditor = useOpenLayoutEditor();
+  const requireChildLock = useChildLockGuard();
   const applySuggestedLayout = useApplySuggestedLayout();
   return (
     <StateCard
@@ -25,7 +27,7 @@ function EmptyToday(): ReactNode {
         variant="primary"
         onPress={() => openLayoutEditor({ opensAddSheet: true })}
       />
-      <Button label="Use suggested layout" onPress={applySuggestedLayout} />
+      <Button label="Use suggested layout" onPress={() => requireChildLock(applySuggestedLayout)} />
     </StateCard>
   );
 }

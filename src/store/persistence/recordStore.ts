@@ -14,7 +14,10 @@ export interface RecordStore<Item> {
   updateRecords: (getNextRecords: (records: readonly Item[]) => readonly Item[]) => void;
   /** Replaces the record with the same id, or appends `record`. */
   putRecord: (record: Item) => void;
-  removeRecord: (id: string) => void;
+  /** Returns a function that restores the record at its index. */
+  removeRecord: (id: string) => () => void;
+  /** Removes every matching record, invalid ones included. */
+  purgeRecords: (isMatch: (record: unknown) => boolean) => void;
   /** Resolves to whether all changes so far have reached storage. */
   flushChanges: () => Promise<boolean>;
 }
@@ -37,7 +40,7 @@ export async function loadRecordStore<Item>(
 
   const primaryIds = new Set(primary?.records.map(getId));
   const recoveredRecords = recovery?.records.filter((record) => !primaryIds.has(getId(record))) ?? [];
-  const invalidRecords = [primary, recovery].flatMap((value) => value?.invalidRecords ?? []);
+  let invalidRecords = [primary, recovery].flatMap((value) => value?.invalidRecords ?? []);
   const hasRecoveryValue = recovery !== null && recovery.records.length + recovery.invalidRecords.length > 0;
   const state = createStore<readonly Item[]>(() => [...(primary?.records ?? []), ...recoveredRecords]);
 
@@ -72,7 +75,19 @@ export async function loadRecordStore<Item>(
           : [...records, record],
       );
     },
-    removeRecord: (id) => updateRecords((records) => records.filter((record) => getId(record) !== id)),
+    removeRecord: (id) => {
+      const removedRecord = findRecord(id);
+      const index = state.getState().findIndex((record) => record === removedRecord);
+      updateRecords((records) => records.filter((record) => getId(record) !== id));
+      return () => {
+        if (!removedRecord || findRecord(id)) return;
+        updateRecords((records) => [...records.slice(0, index), removedRecord, ...records.slice(index)]);
+      };
+    },
+    purgeRecords: (isMatch) => {
+      invalidRecords = invalidRecords.filter((record) => !isMatch(record));
+      updateRecords((records) => records.filter((record) => !isMatch(record)));
+    },
     flushChanges: async () => !(await writeQueue.flushWrites()).includes(key),
   };
 }

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createIdleMonitor, type IdleMonitor } from './idleMonitor';
+import type { Stores } from '../stores';
+import { createSystemUiTracker, type SystemUiTracker } from './systemUiTracker';
 import { createTicker, type Ticker } from './ticker';
 import type { AccentName } from '../../lib/appearance/appearance';
 import type { PageId } from '../../lib/pages/pageIds';
@@ -29,17 +31,25 @@ export interface Session {
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
   sheets: StoreApi<readonly OpenSheet[]>;
+  systemUi: SystemUiTracker;
   ticker: Ticker;
   toast: StoreApi<Toast | null>;
 }
 
-export function createSession(services: Services): Session {
+/** Resumes the last active profile, unless it has a PIN. */
+function getInitialProfileId({ lastActiveProfile, profiles }: Stores): string {
+  const profile = profiles.findRecord(lastActiveProfile.getRecords()[0]?.profileId ?? SHARED_PROFILE_ID);
+  return profile && !profile.hasPin ? profile.id : SHARED_PROFILE_ID;
+}
+
+export function createSession(services: Services, stores: Stores): Session {
   return {
-    activeProfileId: createStore<string>(() => SHARED_PROFILE_ID),
+    activeProfileId: createStore(() => getInitialProfileId(stores)),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
+    systemUi: createSystemUiTracker(),
     ticker: createTicker(),
     toast: createStore<Toast | null>(() => null),
   };

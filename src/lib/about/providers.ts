@@ -1,0 +1,27 @@
+export interface DataCredit {
+  label: string;
+  url: string;
+}
+
+export const DATA_CREDITS: DataCredit[] = [
+  { label: 'Weather by Open-Meteo.com (CC BY 4.0)', url: 'https://open-meteo.com/' },
+  { label: 'Places by GeoNames (CC BY 4.0)', url: 'https://www.geonames.org/' },
+];
+
+export interface DataRecipient {
+  name: string;
+  /** What it receives, in words for users. */
+  disclosure: string;
+  /** The hosts that the app's own HTTP client calls. Empty for a service of the operating system. */
+  hosts: string[];
+}
+
+/** Everything that leaves the device. The privacy page shows this list. */
+export const DATA_RECIPIENTS: DataRecipient[] = [
+  {
+    name: 'Open-Meteo',
+    disclosure:
+      'The position of each place whose weather you show, rounded to about 1 km, and the city names you search for.',
+    hosts: ['api.open-meteo.com', 'geocoding-api.open-meteo.com'],
+  },
+];

@@ -1,0 +1,13 @@
+/** Every section of Settings, in order. */
+export const SETTINGS_SECTION_IDS = [
+  'look',
+  'pages',
+  'screensaver',
+  'night',
+  'units',
+  'profile',
+  'permissions',
+  'about',
+] as const;
+
+export type SettingsSectionId = (typeof SETTINGS_SECTION_IDS)[number];

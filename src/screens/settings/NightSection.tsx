@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { DateTimeInput } from '../../components/DateTimeInput';
+import { FieldGroup } from '../../components/FieldGroup';
+import { FieldRow } from '../../components/FieldRow';
+import { SliderRow } from '../../components/SliderRow';
+import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
+import { DIM_LEVEL_RANGE } from '../../lib/settings/screenSettings';
+import { formatPercentage } from '../../lib/text';
+import { getTimeOfDay, parseTimeOfDay } from '../../lib/time/timeOfDay';
+
+export function NightSection(): ReactNode {
+  const settings = useScreenSettings();
+  const updateSettings = useUpdateScreenSettings();
+  const footer =
+    settings.dimStart === settings.dimEnd
+      ? 'Night dimming is off, because it starts and ends at the same time.'
+      : 'Between these times the resting display dims. Choose the same time for both to turn this off.';
+
+  const renderTimeRow = (label: string, field: 'dimStart' | 'dimEnd'): ReactNode => (
+    <FieldRow label={label}>
+      <DateTimeInput
+        label={label}
+        mode="time"
+        value={parseTimeOfDay(settings[field])}
+        onChange={(date) => updateSettings({ [field]: getTimeOfDay(date) })}
+      />
+    </FieldRow>
+  );
+
+  return (
+    <FieldGroup title="Dim at night" footer={footer}>
+      {renderTimeRow('From', 'dimStart')}
+      {renderTimeRow('Until', 'dimEnd')}
+      <SliderRow
+        label="Brightness"
+        {...DIM_LEVEL_RANGE}
+        value={settings.dimLevel}
+        formatValue={formatPercentage}
+        onChange={(dimLevel) => updateSettings({ dimLevel })}
+      />
+    </FieldGroup>
+  );
+}

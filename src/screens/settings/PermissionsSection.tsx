@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../components/Button';
+import { FieldGroup } from '../../components/FieldGroup';
+import { FieldRow } from '../../components/FieldRow';
+import { IconDisc } from '../../components/IconDisc';
+import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
+import { useAccessStatus, useResolveAccess } from '../../hooks/permissions/usePermissions';
+import {
+  hasAccess,
+  PERMISSION_NAMES,
+  type AccessStatus,
+  type PermissionName,
+} from '../../lib/permissions/access';
+
+const STATUS_TEXTS: Record<AccessStatus, { detail: string; action?: string }> = {
+  undetermined: { detail: 'Not asked yet', action: 'Allow' },
+  granted: { detail: 'Allowed', action: 'Change' },
+  limited: { detail: 'Partly allowed', action: 'Change' },
+  denied: { detail: 'Not allowed', action: 'Open Settings' },
+  unsupported: { detail: 'Not available on this device' },
+};
+
+function PermissionRow({ name }: { name: PermissionName }): ReactNode {
+  const status = useAccessStatus(name);
+  const resolveAccess = useResolveAccess(name);
+  const { label, icon, accentName } = PERMISSION_DESCRIPTIONS[name];
+  const { detail, action } = status ? STATUS_TEXTS[status] : { detail: 'Checking…', action: undefined };
+  return (
+    <FieldRow label={label} detail={detail} leading={<IconDisc icon={icon} fill={accentName} />}>
+      {action ? (
+        <Button
+          label={action}
+          aria-label={`${label}: ${action}`}
+          variant={hasAccess(status) ? 'secondary' : 'tinted'}
+          onPress={resolveAccess}
+        />
+      ) : null}
+    </FieldRow>
+  );
+}
+
+export function PermissionsSection(): ReactNode {
+  return (
+    <FieldGroup title="Access" footer="Every permission is optional. The rest of Sconce works without it.">
+      {PERMISSION_NAMES.map((name) => (
+        <PermissionRow key={name} name={name} />
+      ))}
+    </FieldGroup>
+  );
+}
