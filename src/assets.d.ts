@@ -8,3 +8,18 @@ declare module '*.webp' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.wav' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.mp4' {
+  const assetId: number;
+  export default assetId;
+}

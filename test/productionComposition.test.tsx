@@ -12,6 +12,7 @@ import { createDeviceServices } from '../src/device/createDeviceServices';
 import { createSharedProfile } from '../src/lib/profiles/profile';
 
 // These packages extend native classes when they load, and Today does not call them.
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-media-library', () => ({}));
 

@@ -1,3 +1,4 @@
+import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { PagingList } from './PagingList';
@@ -31,6 +32,7 @@ export interface FakeServiceOptions {
 /** `Services`, with the controls that the control panel and the tests use. */
 export interface FakeServices extends Services {
   context: FakeContext;
+  audio: FakeAudio;
   dialogs: FakeDialogs;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
@@ -44,6 +46,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
   const permissions = createFakePermissions(options.accessStatus, lifecycle);
   return {
     context,
+    audio: createFakeAudio(),
     browser: { openUrl: () => Promise.resolve() },
     connectivity: createFakeConnectivity(context),
     crypto: fakeCrypto,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createAudioSessionManager } from './audioSessionManager';
 import { deviceBrowser } from './browser';
 import { BUILD_SETTINGS, type BuildSettings } from './buildSettings';
 import { deviceConnectivity } from './connectivity';
@@ -24,6 +25,7 @@ import type { Services } from '../services/Services';
 export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): Services {
   const http = createHttpClient({ userAgent: settings.userAgent });
   return {
+    audio: createAudioSessionManager(),
     browser: deviceBrowser,
     connectivity: deviceConnectivity,
     crypto: deviceCrypto,

@@ -1,3 +1,4 @@
+import type { AudioSessionManager } from './audio';
 import type { NativeViews } from './nativeViews';
 import type {
   BrowserService,
@@ -16,6 +17,7 @@ import type { LocationSource, WeatherSource } from './weather';
 
 /** Everything outside the JavaScript runtime. An entry point passes one instance to `App`. */
 export interface Services extends NativeViews {
+  audio: AudioSessionManager;
   browser: BrowserService;
   connectivity: ConnectivitySource;
   crypto: CryptoService;

@@ -11,6 +11,7 @@ import { WAKE_GUARD_MS } from '../../store/session/idleMonitor';
 import { BLACK } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { ScreensaverChips } from './ScreensaverChips';
 
 function DriftingClock(): ReactNode {
   const { safeSize, safePadding } = useScreenLayout();
@@ -20,6 +21,7 @@ function DriftingClock(): ReactNode {
   return (
     <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
       <DigitalClock size={size} hasDate />
+      <ScreensaverChips />
     </View>
   );
 }
@@ -53,5 +55,5 @@ export function Screensaver(): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { flex: 1, backgroundColor: BLACK },
-  clock: { position: 'absolute' },
+  clock: { position: 'absolute', alignItems: 'flex-start', gap: 8 },
 });

@@ -1,0 +1,29 @@
+import type { AudioSessionManager, SoundRequest } from '../../src/services/audio';
+
+export interface FakeAudio extends AudioSessionManager {
+  /** Every request so far. */
+  playedSounds: SoundRequest[];
+  loopingSounds: Set<SoundRequest>;
+  leases: Set<symbol>;
+}
+
+export function createFakeAudio(): FakeAudio {
+  const playedSounds: SoundRequest[] = [];
+  const loopingSounds = new Set<SoundRequest>();
+  const leases = new Set<symbol>();
+  return {
+    playedSounds,
+    loopingSounds,
+    leases,
+    playSound: (request) => {
+      playedSounds.push(request);
+      if (request.isLooping) loopingSounds.add(request);
+      return () => void loopingSounds.delete(request);
+    },
+    acquireSession: () => {
+      const lease = Symbol('lease');
+      leases.add(lease);
+      return () => void leases.delete(lease);
+    },
+  };
+}

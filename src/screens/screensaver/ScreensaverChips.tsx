@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+/** Every area's status chips. Each renders nothing while it has nothing to report. */
+export function ScreensaverChips(): ReactNode {
+  return <></>;
+}
