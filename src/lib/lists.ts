@@ -10,3 +10,9 @@ export function getIndexAfterMove(index: number, fromIndex: number, toIndex: num
   if (index > fromIndex && index <= toIndex) return index - 1;
   return index < fromIndex && index >= toIndex ? index + 1 : index;
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
