@@ -1,4 +1,5 @@
 import type { AudioSessionManager } from './audio';
+import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { NativeViews } from './nativeViews';
 import type {
   BrowserService,
@@ -19,6 +20,10 @@ import type { LocationSource, WeatherSource } from './weather';
 export interface Services extends NativeViews {
   audio: AudioSessionManager;
   browser: BrowserService;
+  birthdays: BirthdaySource;
+  calendar: CalendarSource;
+  reminders: ReminderSource;
+  travelTime: TravelTimeSource;
   connectivity: ConnectivitySource;
   crypto: CryptoService;
   dialogs: DialogService;

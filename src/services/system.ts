@@ -1,4 +1,5 @@
 import type { Unsubscribe } from './subscription';
+import type { WeekdayIndex } from '../lib/calendar/ranges';
 import type { AccessStatus, PermissionName } from '../lib/permissions/access';
 import type { Units } from '../lib/settings/screenSettings';
 import type { TimeFormat } from '../lib/time/format';
@@ -72,6 +73,7 @@ export interface BrowserService {
 
 export interface Locale extends TimeFormat {
   units: Units;
+  weekStartsOn: WeekdayIndex;
 }
 
 export interface LocaleSource {

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { calendarPreferencesSchema } from '../lib/calendar/event';
 import { savedCitySchema } from '../lib/cities/city';
 import { formDraftSchema } from '../lib/forms/formDraft';
 import { widgetPlacementSchema } from '../lib/layout/placement';
@@ -13,7 +14,7 @@ import { loadRecordStore, type RecordStore } from './persistence/recordStore';
 import type { StoreDefinition } from './persistence/storedValue';
 import type { WriteQueue } from './persistence/writeQueue';
 
-function defineStore<Item>(
+export function defineStore<Item>(
   name: string,
   schema: z.ZodType<Item>,
   getId: (record: Item) => string,
@@ -23,6 +24,11 @@ function defineStore<Item>(
 
 /** Every persisted store. A record with a `profileId` belongs to that profile; any other, to the device. */
 export const STORE_DEFINITIONS = {
+  calendarPreferences: defineStore(
+    'calendarPreferences',
+    calendarPreferencesSchema,
+    ({ profileId }) => profileId,
+  ),
   childLock: defineStore('childLock', childLockSchema, ({ id }) => id),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
   lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
