@@ -14,7 +14,7 @@ const ALLOWED_IMPORTS = {
   services: ['lib'],
   api: ['lib', 'services'],
   store: ['lib', 'services'],
-  device: ['lib', 'services', 'api'],
+  device: ['lib', 'services', 'api', 'store/storedReminderSource.ts'],
   theme: ['lib'],
   hooks: ['lib', 'services', 'store', 'theme'],
   components: ['lib', 'services', 'store', 'theme', 'hooks'],

@@ -1,8 +1,15 @@
 import { createFakeAudio, type FakeAudio } from './audio';
+import {
+  createFakeBirthdaySource,
+  createFakeCalendarSource,
+  createFakeTravelTimeSource,
+  type FakeCalendarSource,
+} from './calendar';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
 import {
@@ -33,6 +40,7 @@ export interface FakeServiceOptions {
 export interface FakeServices extends Services {
   context: FakeContext;
   audio: FakeAudio;
+  calendar: FakeCalendarSource;
   dialogs: FakeDialogs;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
@@ -48,6 +56,10 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     context,
     audio: createFakeAudio(),
     browser: { openUrl: () => Promise.resolve() },
+    birthdays: createFakeBirthdaySource(context),
+    calendar: createFakeCalendarSource(context),
+    reminders: createFakeReminderSource(context),
+    travelTime: createFakeTravelTimeSource(context),
     connectivity: createFakeConnectivity(context),
     crypto: fakeCrypto,
     dialogs: createFakeDialogs(),

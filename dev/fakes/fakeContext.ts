@@ -2,7 +2,15 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { ServiceError } from '../../src/lib/serviceError';
 
-export const FAULT_TARGETS = ['storage', 'location', 'weather'] as const;
+export const FAULT_TARGETS = [
+  'storage',
+  'location',
+  'weather',
+  'calendar',
+  'reminders',
+  'contacts',
+  'travelTime',
+] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];
 

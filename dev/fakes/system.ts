@@ -12,8 +12,8 @@ import type {
 } from '../../src/services/system';
 
 export const LOCALES = {
-  'en-GB': { languageTag: 'en-GB', uses24HourClock: true, units: 'metric' },
-  'en-US': { languageTag: 'en-US', uses24HourClock: false, units: 'imperial' },
+  'en-GB': { languageTag: 'en-GB', uses24HourClock: true, units: 'metric', weekStartsOn: 1 },
+  'en-US': { languageTag: 'en-US', uses24HourClock: false, units: 'imperial', weekStartsOn: 0 },
 } satisfies Record<string, Locale>;
 
 export interface FakeLifecycle extends LifecycleSource {

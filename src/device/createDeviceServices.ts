@@ -1,8 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import { createAudioSessionManager } from './audioSessionManager';
 import { deviceBrowser } from './browser';
 import { BUILD_SETTINGS, type BuildSettings } from './buildSettings';
+import { createStoredReminderSource } from '../store/storedReminderSource';
+import { deviceBirthdays } from './calendar/birthdaySource';
+import { deviceCalendar } from './calendar/calendarSource';
+import { eventKitReminders } from './calendar/reminderSource';
+import { createTravelTimeSource } from './calendar/travelTimeSource';
 import { deviceConnectivity } from './connectivity';
 import { deviceCrypto } from './crypto';
 import { deviceDialogs } from './dialogs';
@@ -27,6 +33,11 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
   return {
     audio: createAudioSessionManager(),
     browser: deviceBrowser,
+    birthdays: deviceBirthdays,
+    calendar: deviceCalendar,
+    reminders:
+      Platform.OS === 'ios' ? eventKitReminders : createStoredReminderSource(AsyncStorage, deviceCrypto),
+    travelTime: createTravelTimeSource(),
     connectivity: deviceConnectivity,
     crypto: deviceCrypto,
     dialogs: deviceDialogs,

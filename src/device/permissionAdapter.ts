@@ -25,7 +25,8 @@ export function adaptExpoPermission(
   };
 }
 
-export const UNSUPPORTED_PERMISSION: PermissionAdapter = {
-  getStatus: () => Promise.resolve('unsupported'),
-  requestAccess: () => Promise.resolve('unsupported'),
-};
+export function createFixedPermission(status: AccessStatus): PermissionAdapter {
+  return { getStatus: () => Promise.resolve(status), requestAccess: () => Promise.resolve(status) };
+}
+
+export const UNSUPPORTED_PERMISSION = createFixedPermission('unsupported');

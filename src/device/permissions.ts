@@ -4,7 +4,12 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
-import { adaptExpoPermission, UNSUPPORTED_PERMISSION, type PermissionAdapter } from './permissionAdapter';
+import {
+  adaptExpoPermission,
+  createFixedPermission,
+  UNSUPPORTED_PERMISSION,
+  type PermissionAdapter,
+} from './permissionAdapter';
 import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';
 
@@ -16,10 +21,11 @@ const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
   ),
   music: UNSUPPORTED_PERMISSION,
   calendar: adaptExpoPermission(Calendar.getCalendarPermissions, Calendar.requestCalendarPermissions),
+  // On Android the app stores the lists itself.
   reminders:
     Platform.OS === 'ios'
       ? adaptExpoPermission(Calendar.getRemindersPermissions, Calendar.requestRemindersPermissions)
-      : UNSUPPORTED_PERMISSION,
+      : createFixedPermission('granted'),
   photos: adaptExpoPermission(
     () => MediaLibrary.getPermissionsAsync(false, ['photo']),
     () => MediaLibrary.requestPermissionsAsync(false, ['photo']),

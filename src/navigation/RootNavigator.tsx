@@ -5,6 +5,7 @@ import { ScreenBoundary } from './ScreenBoundary';
 import type { RootStackParamList } from './types';
 import { useActiveProfileId } from '../hooks/profiles/useActiveProfile';
 import { useIsOnboarded } from '../hooks/profiles/useOnboarding';
+import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactNode {
             component={LayoutEditorScreen}
             options={{ animation: 'fade', gestureEnabled: false }}
           />
+          <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>

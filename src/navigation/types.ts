@@ -1,11 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { CalendarEvent } from '../lib/calendar/event';
 import type { SettingsSectionId } from '../lib/settings/sectionIds';
+import type { CalendarDate } from '../lib/time/calendarDate';
 
 export type RootStackParamList = {
   Onboarding: undefined;
   Pager: undefined;
   LayoutEditor: { opensAddSheet: boolean } | undefined;
+  EventEditor: { day: CalendarDate; event?: CalendarEvent };
   ProfileForm: { profileId: string } | undefined;
   Settings: { sectionId: SettingsSectionId } | undefined;
 };

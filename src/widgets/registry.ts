@@ -1,6 +1,10 @@
+import { birthdaysWidget } from './birthdays/BirthdaysWidget';
+import { calendarWidget } from './calendar/CalendarWidget';
 import { clockWidget } from './clock/ClockWidget';
 import type { WidgetDefinition } from './defineWidget';
+import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
 import { notesWidget } from './notes/NotesWidget';
+import { remindersWidget } from './reminders/RemindersWidget';
 import { weatherWidget } from './weather/WeatherWidget';
 import type { SizeLimits } from '../lib/layout/grid';
 import type { WidgetType } from '../lib/layout/widgetTypes';
@@ -8,7 +12,11 @@ import type { WidgetType } from '../lib/layout/widgetTypes';
 export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   clock: clockWidget,
   weather: weatherWidget,
+  calendar: calendarWidget,
+  reminders: remindersWidget,
   notes: notesWidget,
+  birthdays: birthdaysWidget,
+  leaveTime: leaveTimeWidget,
 };
 
 export function getSizeLimits(type: WidgetType): SizeLimits {

@@ -13,7 +13,7 @@ export function useLocale(): Locale {
   );
   const { units, uses24HourClock } = useScreenSettings();
   return {
-    languageTag: deviceLocale.languageTag,
+    ...deviceLocale,
     units: units ?? deviceLocale.units,
     uses24HourClock: uses24HourClock ?? deviceLocale.uses24HourClock,
   };

@@ -24,4 +24,10 @@ export const DATA_RECIPIENTS: DataRecipient[] = [
       'The position of each place whose weather you show, rounded to about 1 km, and the city names you search for.',
     hosts: ['api.open-meteo.com', 'geocoding-api.open-meteo.com'],
   },
+  {
+    name: 'Your device’s maps service',
+    disclosure:
+      'The address of your next event, and on an iPad or iPhone your position, to work out when to leave. Only if you allow both calendar and location.',
+    hosts: [],
+  },
 ];

@@ -1,4 +1,12 @@
 /** Every widget type, in the order of the add sheet. */
-export const WIDGET_TYPES = ['clock', 'weather', 'notes'] as const;
+export const WIDGET_TYPES = [
+  'clock',
+  'weather',
+  'calendar',
+  'reminders',
+  'notes',
+  'birthdays',
+  'leaveTime',
+] as const;
 
 export type WidgetType = (typeof WIDGET_TYPES)[number];

@@ -10,6 +10,7 @@ import { IconDisc } from '../../components/IconDisc';
 import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
 import { useAccessStatuses, useRequestAccess } from '../../hooks/permissions/usePermissions';
 import { useCompleteOnboarding } from '../../hooks/profiles/useOnboarding';
+import { hasAccess } from '../../lib/permissions/access';
 import { ThemeScope } from '../../theme/ThemeProvider';
 
 const STEP_PERMISSIONS = PERMISSION_STEPS.map(({ permission }) => permission);
@@ -60,20 +61,27 @@ function PermissionStepView({
 export function OnboardingScreen(): ReactNode {
   const completeOnboarding = useCompleteOnboarding();
   const statuses = useAccessStatuses(STEP_PERMISSIONS);
-  const steps = PERMISSION_STEPS.filter((_, index) => statuses[index] !== 'unsupported');
+  // The list is fixed once the statuses are known, because allowing a permission changes its status.
+  const [steps, setSteps] = useState<PermissionStep[] | null>(null);
+  if (!steps && !statuses.includes(undefined)) {
+    setSteps(
+      PERMISSION_STEPS.filter((_, index) => statuses[index] !== 'unsupported' && !hasAccess(statuses[index])),
+    );
+  }
+  const stepCount = steps?.length ?? 0;
   // Step number 0 is the welcome.
   const [stepNumber, setStepNumber] = useState(0);
-  const step = steps[stepNumber - 1];
+  const step = steps?.[stepNumber - 1];
 
   const advanceStep = (): void =>
-    stepNumber < steps.length ? setStepNumber(stepNumber + 1) : completeOnboarding();
+    stepNumber < stepCount ? setStepNumber(stepNumber + 1) : completeOnboarding();
 
   if (step)
     return (
       <PermissionStepView
         key={step.permission}
         step={step}
-        progress={`${stepNumber} of ${steps.length}`}
+        progress={`${stepNumber} of ${stepCount}`}
         onFinish={advanceStep}
       />
     );
@@ -90,7 +98,7 @@ export function OnboardingScreen(): ReactNode {
         isLarge
         label="Get started"
         variant="primary"
-        isBusy={statuses.includes(undefined)}
+        isBusy={!steps}
         style={styles.button}
         onPress={advanceStep}
       />

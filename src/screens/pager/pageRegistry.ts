@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import type { AccentName } from '../../lib/appearance/appearance';
 import type { PageId } from '../../lib/pages/pageIds';
 import { AREA_ACCENTS } from '../../theme/palettes';
+import { CalendarPage } from '../calendar/CalendarPage';
 import { HomePage } from '../home/HomePage';
 import { TodayPage } from '../today/TodayPage';
 
@@ -21,4 +22,10 @@ interface PageDefinition {
 export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+  calendar: {
+    title: 'Calendar',
+    icon: 'calendar-blank',
+    accentName: AREA_ACCENTS.calendar,
+    Page: CalendarPage,
+  },
 };

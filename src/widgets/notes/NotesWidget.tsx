@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { useNotes } from '../../hooks/notes/useNotes';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
 import { divideLength, fitTiles } from '../../lib/geometry';
+import { splitIntoChunks } from '../../lib/lists';
 import { applyOpacity } from '../../theme/palettes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
@@ -39,9 +40,7 @@ function NotesWidget({ size }: WidgetProps): ReactNode {
   }
 
   const { columnCount, rowCount } = fitTiles(notes.length, size, MIN_NOTE_SIZE, gap);
-  const rows = Array.from({ length: rowCount }, (_, index) =>
-    notes.slice(index * columnCount, (index + 1) * columnCount),
-  );
+  const rows = splitIntoChunks(notes.slice(0, columnCount * rowCount), columnCount);
   const height = divideLength(size.height, rowCount, gap);
   const hiddenCount = notes.length - columnCount * rowCount;
 
