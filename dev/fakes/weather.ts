@@ -3,6 +3,7 @@ import { foldText } from '../../src/lib/text';
 import type { LocationSource, WeatherSource } from '../../src/services/weather';
 import { BRISTOL, SAMPLE_CITY_RESULTS } from '../sample/cities';
 import { buildSampleForecast } from '../sample/forecast';
+import { buildSampleAlertReport, SAMPLE_AIR_QUALITY } from '../sample/weather';
 
 export function createFakeWeatherSource(context: FakeContext): WeatherSource {
   return {
@@ -10,6 +11,15 @@ export function createFakeWeatherSource(context: FakeContext): WeatherSource {
       await context.simulateNetworkCall('weather');
       return buildSampleForecast(coordinates, new Date());
     },
+    fetchAirQuality: async () => {
+      await context.simulateNetworkCall('airQuality');
+      return SAMPLE_AIR_QUALITY;
+    },
+    fetchAlerts: (coordinates) =>
+      context.simulateNetworkCall('alerts').then(
+        () => buildSampleAlertReport(coordinates, new Date()),
+        () => ({ status: 'failed', alerts: [] }),
+      ),
     searchCities: async (query) => {
       await context.simulateNetworkCall('weather');
       const [name = '', qualifier = ''] = query.split(',').map(foldText);

@@ -1,62 +1,84 @@
-import { z } from 'zod';
-
-import { SECOND_MS } from '../../lib/time/durations';
-import type { Forecast } from '../../lib/weather/forecast';
+import { DAY_MS, SECOND_MS } from '../../lib/time/durations';
+import { isSunUp } from '../../lib/weather/daylight';
+import type { Forecast, ForecastDay, ForecastHour } from '../../lib/weather/forecast';
 import { parseResponse } from '../parseResponse';
+import { forecastResponseSchema, readMetricValue, type ResponseTime } from './forecastResponse';
 
-const valueSchema = z.number().nullable().default(null);
-const columnSchema = z.array(z.number().nullable()).nullish();
+/** The provider marks polar night with equal times, and polar day with times 24 hours apart. */
+function mapSunTimes(
+  sunrise: number | null,
+  sunset: number | null,
+): Pick<ForecastDay, 'sunrise' | 'sunset' | 'polarPeriod'> {
+  const daylightMs = sunrise === null || sunset === null ? null : sunset - sunrise;
+  return daylightMs === 0 || daylightMs === DAY_MS
+    ? { sunrise: null, sunset: null, polarPeriod: daylightMs === 0 ? 'night' : 'day' }
+    : { sunrise, sunset, polarPeriod: null };
+}
 
-const responseSchema = z.object({
-  timezone: z.string(),
-  utc_offset_seconds: z.number(),
-  current: z.object({ temperature_2m: valueSchema, weather_code: valueSchema, is_day: valueSchema }),
-  hourly: z.object({
-    time: z.array(z.iso.datetime({ local: true })),
-    temperature_2m: columnSchema,
-    weather_code: columnSchema,
-    is_day: columnSchema,
-    precipitation_probability: columnSchema,
-  }),
-  daily: z.object({
-    time: z.array(z.iso.date()),
-    weather_code: columnSchema,
-    temperature_2m_max: columnSchema,
-    temperature_2m_min: columnSchema,
-  }),
-});
-
-/** Maps a reply of Open-Meteo's forecast endpoint. */
+/** Maps a reply of Open-Meteo's forecast endpoint, in any time format and units, to metric values and instants. */
 export function parseForecast(raw: unknown): Forecast {
-  const {
-    timezone,
-    utc_offset_seconds: offsetSec,
-    current,
-    hourly,
-    daily,
-  } = parseResponse(responseSchema, raw);
-  // The provider applies one offset to every label of a reply, also across a daylight saving change.
-  const parseInstant = (label: string): number => Date.parse(`${label}Z`) - offsetSec * SECOND_MS;
+  const response = parseResponse(forecastResponseSchema, raw);
+  const timeZone = response.timezone;
+  // The provider applies one offset to a whole reply, also across a daylight saving change.
+  const offsetMs = response.utc_offset_seconds * SECOND_MS;
+  const parseInstant = (time: ResponseTime): number =>
+    typeof time === 'number' ? time * SECOND_MS : Date.parse(`${time}Z`) - offsetMs;
+  const parseOptionalInstant = (time?: ResponseTime | null): number | null =>
+    time ? parseInstant(time) : null;
+  const parseDate = (time: ResponseTime): string =>
+    (typeof time === 'number' ? new Date(parseInstant(time) + offsetMs).toISOString() : time).slice(0, 10);
 
-  return {
-    timeZone: timezone,
-    current: {
-      temperatureC: current.temperature_2m,
-      weatherCode: current.weather_code,
-      isDay: current.is_day !== 0,
-    },
-    hourly: hourly.time.map((label, index) => ({
-      time: parseInstant(label),
-      temperatureC: hourly.temperature_2m?.[index] ?? null,
-      weatherCode: hourly.weather_code?.[index] ?? null,
-      isDay: hourly.is_day?.[index] !== 0,
-      precipitationProbability: hourly.precipitation_probability?.[index] ?? null,
-    })),
-    daily: daily.time.map((date, index) => ({
-      date,
-      weatherCode: daily.weather_code?.[index] ?? null,
-      highC: daily.temperature_2m_max?.[index] ?? null,
-      lowC: daily.temperature_2m_min?.[index] ?? null,
-    })),
+  const daily = response.daily.time.map((time, index): ForecastDay => {
+    const readValue = (name: string): number | null =>
+      readMetricValue(name, response.daily[name]?.[index], response.daily_units[name]);
+    return {
+      date: parseDate(time),
+      weatherCode: readValue('weather_code'),
+      highC: readValue('temperature_2m_max'),
+      lowC: readValue('temperature_2m_min'),
+      precipitationProbability: readValue('precipitation_probability_max'),
+      precipitationMm: readValue('precipitation_sum'),
+      windSpeedKmh: readValue('wind_speed_10m_max'),
+      windDirectionDeg: readValue('wind_direction_10m_dominant'),
+      uvIndex: readValue('uv_index_max'),
+      ...mapSunTimes(
+        parseOptionalInstant(response.daily.sunrise?.[index]),
+        parseOptionalInstant(response.daily.sunset?.[index]),
+      ),
+    };
+  });
+
+  const resolveIsDay = (flag: number | null, time: number | null): boolean | null => {
+    if (flag !== null) return flag === 1;
+    return time === null ? null : isSunUp({ daily, timeZone }, time);
   };
+
+  const hourly = response.hourly.time.map(parseInstant).map((time, index): ForecastHour => {
+    const readValue = (name: string): number | null =>
+      readMetricValue(name, response.hourly[name]?.[index], response.hourly_units[name]);
+    return {
+      time,
+      temperatureC: readValue('temperature_2m'),
+      weatherCode: readValue('weather_code'),
+      isDay: resolveIsDay(readValue('is_day'), time),
+      precipitationProbability: readValue('precipitation_probability'),
+      precipitationMm: readValue('precipitation'),
+      windGustKmh: readValue('wind_gusts_10m'),
+    };
+  });
+
+  const readValue = (name: string): number | null =>
+    readMetricValue(name, response.current[name], response.current_units[name]);
+  const current = {
+    temperatureC: readValue('temperature_2m'),
+    apparentTemperatureC: readValue('apparent_temperature'),
+    weatherCode: readValue('weather_code'),
+    isDay: resolveIsDay(readValue('is_day'), parseOptionalInstant(response.current.time)),
+    humidityPercent: readValue('relative_humidity_2m'),
+    windSpeedKmh: readValue('wind_speed_10m'),
+    windDirectionDeg: readValue('wind_direction_10m'),
+    uvIndex: readValue('uv_index'),
+  };
+
+  return { timeZone, current, hourly, daily };
 }

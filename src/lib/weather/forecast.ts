@@ -1,19 +1,27 @@
 import { z } from 'zod';
 
-import { instantSchema } from '../time/schemas';
-
-// Values are metric, and `time` is in epoch milliseconds. The provider can omit any measurement.
+// Values are metric, and instants are in epoch milliseconds. The provider can omit any measurement.
 const measurementSchema = z.number().nullable();
 
-const currentWeatherSchema = z.object({
+const conditionsSchema = z.object({
   temperatureC: measurementSchema,
   weatherCode: measurementSchema,
-  isDay: z.boolean(),
+  isDay: z.boolean().nullable(),
 });
 
-const forecastHourSchema = currentWeatherSchema.extend({
+const currentWeatherSchema = conditionsSchema.extend({
+  apparentTemperatureC: measurementSchema,
+  humidityPercent: measurementSchema,
+  windSpeedKmh: measurementSchema,
+  windDirectionDeg: measurementSchema,
+  uvIndex: measurementSchema,
+});
+
+const forecastHourSchema = conditionsSchema.extend({
   time: z.number(),
   precipitationProbability: measurementSchema,
+  precipitationMm: measurementSchema,
+  windGustKmh: measurementSchema,
 });
 
 const forecastDaySchema = z.object({
@@ -22,22 +30,25 @@ const forecastDaySchema = z.object({
   weatherCode: measurementSchema,
   highC: measurementSchema,
   lowC: measurementSchema,
+  precipitationProbability: measurementSchema,
+  precipitationMm: measurementSchema,
+  windSpeedKmh: measurementSchema,
+  windDirectionDeg: measurementSchema,
+  uvIndex: measurementSchema,
+  sunrise: measurementSchema,
+  sunset: measurementSchema,
+  /** Set when the sun stays above or below the horizon all day. `sunrise` and `sunset` are then null. */
+  polarPeriod: z.enum(['day', 'night']).nullable(),
 });
 
-const forecastSchema = z.object({
+export const forecastSchema = z.object({
   timeZone: z.string(),
   current: currentWeatherSchema,
   hourly: z.array(forecastHourSchema),
   daily: z.array(forecastDaySchema),
 });
 
-export const weatherCacheSchema = forecastSchema.extend({
-  locationKey: z.string(),
-  fetchedAt: instantSchema,
-});
-
 export type CurrentWeather = z.infer<typeof currentWeatherSchema>;
 export type ForecastHour = z.infer<typeof forecastHourSchema>;
 export type ForecastDay = z.infer<typeof forecastDaySchema>;
 export type Forecast = z.infer<typeof forecastSchema>;
-export type WeatherCache = z.infer<typeof weatherCacheSchema>;
