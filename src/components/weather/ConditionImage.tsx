@@ -27,7 +27,8 @@ const NIGHT_IMAGES = { ...DAY_IMAGES, clear: clearNight, partlyCloudy: partlyClo
 
 interface ConditionImageProps {
   weatherCode: number | null;
-  isDay: boolean;
+  /** Null selects the daytime image. */
+  isDay: boolean | null;
   size: number;
 }
 
@@ -36,7 +37,7 @@ export function ConditionImage({ weatherCode, isDay, size }: ConditionImageProps
   return (
     <Image
       accessibilityLabel={label}
-      source={(isDay ? DAY_IMAGES : NIGHT_IMAGES)[kind]}
+      source={weatherCode === null ? null : (isDay === false ? NIGHT_IMAGES : DAY_IMAGES)[kind]}
       style={{ width: size, height: size }}
     />
   );

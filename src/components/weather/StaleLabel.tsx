@@ -8,6 +8,8 @@ import { RADIUS } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+export const STALE_LABEL_HEIGHT = 22;
+
 export function StaleLabel({
   fetchedAt,
   hasIcon = true,
@@ -34,7 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 9,
-    paddingVertical: 2,
+    height: STALE_LABEL_HEIGHT,
     borderRadius: RADIUS.pill,
     backgroundColor: applyOpacity(BLACK, 0.25),
   },

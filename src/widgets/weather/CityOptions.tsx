@@ -1,28 +1,21 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { CitySearchSheet } from '../../components/cities/CitySearchSheet';
 import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow, DisclosureRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
-import { WebLink } from '../../components/WebLink';
+import { ProviderCredit } from '../../components/weather/ProviderCredit';
 import { useSaveCity, useSavedCities } from '../../hooks/cities/useSavedCities';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
-import { citySchema, getLocationKey, getLocationName, type City } from '../../lib/cities/city';
+import { getLocationKey, getLocationName, type City } from '../../lib/cities/city';
+import { cityConfigSchema, listLocationChoices, type CityConfig } from '../../lib/weather/locations';
 import type { WidgetOptionsProps } from '../defineWidget';
-
-/** The city is stored whole, so the widget outlives the saved city. Null selects the current location. */
-export const cityConfigSchema = z.object({ city: citySchema.nullable().default(null) });
-
-export type CityConfig = z.infer<typeof cityConfigSchema>;
 
 export function CityOptions({ config, onChange }: WidgetOptionsProps<CityConfig>): ReactNode {
   const savedCities = useSavedCities();
   const saveCity = useSaveCity();
   const openSheet = useOpenSheet();
-  const citiesByKey = new Map(
-    [null, ...savedCities, config.city].map((city) => [getLocationKey(city), city]),
-  );
+  const citiesByKey = listLocationChoices(savedCities, config.city);
 
   const selectCity = (city: City | null): void => onChange(cityConfigSchema.parse({ city }));
   const addCity = (city: City): void => {
@@ -48,7 +41,7 @@ export function CityOptions({ config, onChange }: WidgetOptionsProps<CityConfig>
           onPress={() => openSheet(<CitySearchSheet onSelect={addCity} />)}
         />
       </FieldGroup>
-      <WebLink label="Weather data by Open-Meteo.com" url="https://open-meteo.com/" />
+      <ProviderCredit />
     </>
   );
 }

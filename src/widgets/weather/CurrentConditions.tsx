@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { WeatherContentProps } from './defineWeatherWidget';
 import { getLineHeight, Text } from '../../components/Text';
-import { ConditionImage } from '../../components/weather/ConditionImage';
+import { CurrentConditionImage } from '../../components/weather/CurrentConditionImage';
 import { StaleLabel } from '../../components/weather/StaleLabel';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useTimeSelector } from '../../hooks/time/useNow';
-import type { Size } from '../../lib/geometry';
+import { useLocalDate } from '../../hooks/weather/useForecastSelectors';
 import { formatTemperature } from '../../lib/temperature';
 import { getCondition } from '../../lib/weather/conditions';
-import type { WeatherCache } from '../../lib/weather/forecast';
-import { selectUpcomingDays } from '../../lib/weather/forecastSelectors';
+import { selectDaysFrom } from '../../lib/weather/forecastSelectors';
+import { formatHighAndLow } from '../../lib/weather/measurements';
 import { describeOutlook } from '../../lib/weather/outlook';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -18,11 +19,7 @@ import { SPACING } from '../../theme/tokens';
 const MIN_TWO_COLUMN_WIDTH = 270;
 const MIN_OUTLOOK_WIDTH = 170;
 
-interface CurrentConditionsProps {
-  forecast: WeatherCache;
-  isStale: boolean;
-  locationName: string;
-  size: Size;
+interface CurrentConditionsProps extends WeatherContentProps {
   isAboveHours: boolean;
 }
 
@@ -36,14 +33,9 @@ export function CurrentConditions({
   const locale = useLocale();
   const { fontScale } = useTheme();
   const outlook = useTimeSelector((now) => describeOutlook(forecast, now, locale));
-  const range = useTimeSelector((now) => {
-    const [today] = selectUpcomingDays(forecast, now);
-    return today
-      ? `H ${formatTemperature(today.highC, locale.units)} L ${formatTemperature(today.lowC, locale.units)}`
-      : null;
-  });
+  const [today] = selectDaysFrom(forecast, useLocalDate(forecast));
 
-  const { temperatureC, weatherCode, isDay } = forecast.current;
+  const { temperatureC, weatherCode } = forecast.current;
   const temperature = formatTemperature(temperatureC, locale.units);
   const { width } = size;
   const height = isAboveHours ? size.height * 0.88 : size.height;
@@ -66,7 +58,7 @@ export function CurrentConditions({
         </Text>
       )}
       <Text variant="detail" numberOfLines={1}>
-        {range}
+        {today ? formatHighAndLow(today, locale.units) : null}
       </Text>
     </>
   );
@@ -85,11 +77,7 @@ export function CurrentConditions({
           </Text>
         </View>
         <View style={styles.endColumn}>
-          <ConditionImage
-            weatherCode={weatherCode}
-            isDay={isDay}
-            size={Math.min(height - summaryHeight, width * 0.3)}
-          />
+          <CurrentConditionImage forecast={forecast} size={Math.min(height - summaryHeight, width * 0.3)} />
           <View style={styles.endColumn}>{summary}</View>
         </View>
       </View>
@@ -108,7 +96,7 @@ export function CurrentConditions({
         <Text variant="numeral" size={glyphSize}>
           {temperature}
         </Text>
-        <ConditionImage weatherCode={weatherCode} isDay={isDay} size={glyphSize} />
+        <CurrentConditionImage forecast={forecast} size={glyphSize} />
       </View>
       <View style={styles.summary}>{summary}</View>
     </View>

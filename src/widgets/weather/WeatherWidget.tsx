@@ -1,41 +1,30 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { getSkyGradient } from '../../components/weather/skyGradients';
-import { useForecast } from '../../hooks/weather/useForecast';
-import { getLocationName } from '../../lib/cities/city';
+import { CurrentConditions } from './CurrentConditions';
+import { defineWeatherWidget, type WeatherContentProps } from './defineWeatherWidget';
+import { HourColumns } from './HourColumns';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { useSkyGradient } from '../../components/weather/useSkyGradient';
+import { ALERT_COLORS } from '../../components/weather/weatherColors';
+import { useSevereAlertSummary } from '../../hooks/weather/useForecastSelectors';
 import { clampNumber } from '../../lib/math';
 import { ThemeScope, useTheme } from '../../theme/ThemeProvider';
-import { CARD_PADDING, RADIUS } from '../../theme/tokens';
-import { defineWidget, type WidgetProps } from '../defineWidget';
-import { WidgetNotice, WidgetSkeleton } from '../WidgetNotice';
-import { cityConfigSchema, CityOptions, type CityConfig } from './CityOptions';
-import { CurrentConditions } from './CurrentConditions';
-import { HourColumns } from './HourColumns';
+import { CARD_PADDING, RADIUS, SPACING } from '../../theme/tokens';
 
 const MIN_HEIGHT_WITH_HOURS = 180;
+const ALERT_HEIGHT = 30;
 
-function WeatherWidget({ config, size }: WidgetProps<CityConfig>): ReactNode {
-  const state = useForecast(config.city);
+function WeatherWidget({ forecast, isStale, locationName, size }: WeatherContentProps): ReactNode {
   const { fontScale } = useTheme();
+  const gradient = useSkyGradient(forecast);
+  const alertSummary = useSevereAlertSummary(forecast);
 
-  if (state.status === 'loading') return <WidgetSkeleton size={size} />;
-  if (state.status === 'unavailable') {
-    return (
-      <WidgetNotice
-        size={size}
-        icon="cloud-off-outline"
-        title="Weather unavailable"
-        detail="Try again"
-        onPress={state.retryRequest}
-      />
-    );
-  }
-
-  const { forecast, isStale } = state;
+  const paddingTop = alertSummary ? ALERT_HEIGHT + SPACING.sm : CARD_PADDING;
   const width = size.width - 2 * CARD_PADDING;
-  const height = size.height - 2 * CARD_PADDING;
+  const height = size.height - paddingTop - CARD_PADDING;
   const hoursHeight =
     height >= MIN_HEIGHT_WITH_HOURS * Math.sqrt(fontScale)
       ? clampNumber(height * 0.34, 74 * fontScale, 124)
@@ -43,14 +32,25 @@ function WeatherWidget({ config, size }: WidgetProps<CityConfig>): ReactNode {
 
   return (
     <ThemeScope isDark>
-      <LinearGradient
-        colors={getSkyGradient(forecast.current.weatherCode, forecast.current.isDay)}
-        style={[styles.sky, size]}
-      >
+      <LinearGradient colors={gradient} style={[styles.sky, size, { paddingTop }]}>
+        {alertSummary ? (
+          <View style={styles.alert}>
+            <Icon name="alert" size={16} color="inverse" />
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="inverse"
+              numberOfLines={1}
+              style={styles.alertText}
+            >
+              {alertSummary}
+            </Text>
+          </View>
+        ) : null}
         <CurrentConditions
           forecast={forecast}
           isStale={isStale}
-          locationName={getLocationName(config.city)}
+          locationName={locationName}
           size={{ width, height: height - hoursHeight }}
           isAboveHours={hoursHeight > 0}
         />
@@ -60,17 +60,13 @@ function WeatherWidget({ config, size }: WidgetProps<CityConfig>): ReactNode {
   );
 }
 
-export const weatherWidget = defineWidget({
+export const weatherWidget = defineWeatherWidget({
   title: 'Weather',
   description: 'Now and the next few hours',
   icon: 'weather-partly-cloudy',
   accentName: null,
   sizeLimits: { minimum: { w: 2, h: 2 }, default: { w: 4, h: 2 }, maximum: { w: 8, h: 4 } },
-  targetPageId: null,
-  configSchema: cityConfigSchema,
-  getRequiredPermission: ({ city }) => (city ? null : 'location'),
   Content: WeatherWidget,
-  Options: CityOptions,
 });
 
 const styles = StyleSheet.create({
@@ -80,4 +76,17 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
+  alert: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    height: ALERT_HEIGHT,
+    paddingHorizontal: CARD_PADDING,
+    backgroundColor: ALERT_COLORS.severe,
+  },
+  alertText: { flex: 1 },
 });

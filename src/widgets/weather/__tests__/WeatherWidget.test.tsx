@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { LOCALES } from '../../../../dev/fakes/system';
+import { TOKYO } from '../../../../dev/sample/cities';
+import { NEW_YORK } from '../../../../dev/sample/weather';
 import { buildLayout } from '../../../../test/builders/layout';
 import { buildScreenSettings } from '../../../../test/builders/settings';
 import {
@@ -8,6 +10,7 @@ import {
   openLayoutEditor,
   openWidgetOptions,
   pressButton,
+  pressElement,
   setOnline,
   typeText,
 } from '../../../../test/interactions';
@@ -66,6 +69,41 @@ test('shows "Weather unavailable" when the cache is older than 6 hours', async (
   await relaunchApp(services, { now: '2027-04-09T13:43+01:00' });
 
   expect(screen.getByText('Weather unavailable')).toBeOnTheScreen();
+});
+
+test.each([
+  ['weather', 'Weather', /Tokyo21°/],
+  ['forecast', 'Forecast', /TokyoToday.*12°21°Sat/],
+  ['airQuality', 'Air quality', /Tokyo58ModerateUS AQI/],
+])('the %s widget shows its city and opens Weather on it', async (type, title, expectedText) => {
+  await renderApp({
+    records: { widgets: buildLayout(['weather', 0, 0, 4, 2], [type, 0, 2, 4, 3, { city: TOKYO }]) },
+  });
+  expect(screen.getAllByTestId(`widget-${type}`).at(-1)).toHaveTextContent(expectedText);
+
+  await pressElement(screen.getAllByLabelText(`Open ${title}`).at(-1));
+
+  expect(screen.getByRole('tab', { name: 'Tokyo', selected: true })).toBeOnTheScreen();
+});
+
+describe('a severe alert', () => {
+  const widgets = buildLayout(['weather', 0, 0, 4, 2, { city: NEW_YORK }]);
+
+  test('shows on the weather widget', async () => {
+    await renderApp({ records: { widgets } });
+
+    expect(screen.getByTestId('widget-weather')).toHaveTextContent(/High Wind Warning until 05:00/);
+  });
+
+  test('shows on the screensaver, where the weather keeps refreshing', async () => {
+    const services = await renderApp({ records: { widgets } });
+
+    await advanceTime(16 * MINUTE_MS);
+    await setOnline(services, false);
+
+    expect(screen.getByText('High Wind Warning until 05:00')).toBeOnTheScreen();
+    expect(screen.getByTestId('inline-weather')).toHaveTextContent(/10°.*Updated 07:52/);
+  });
 });
 
 describe('the city search', () => {
