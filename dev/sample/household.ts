@@ -1,10 +1,9 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { BRISTOL, LISBON, TOKYO } from './cities';
-import { buildSampleForecast } from './forecast';
 import { buildSampleNotes } from './notes';
 import { buildSampleProfiles } from './profiles';
-import { getLocationKey } from '../../src/lib/cities/city';
+import { buildSampleCacheEntry } from './weather';
 import type { WidgetPlacement } from '../../src/lib/layout/placement';
 import { SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
 import type { HouseholdSize } from '../fakes/fakeContext';
@@ -27,11 +26,7 @@ export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): 
     notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
     profiles,
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
-    weatherCache: cities.map((city) => ({
-      ...buildSampleForecast(city, fetchedAt),
-      locationKey: getLocationKey(city),
-      fetchedAt: fetchedAt.toISOString(),
-    })),
+    weatherCache: cities.map((city) => buildSampleCacheEntry(city, fetchedAt)),
     widgets: profiles.flatMap(({ id }) =>
       SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `${id}-widget-${index}`, profileId: id })),
     ),

@@ -1,8 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
-import { SPACING } from '../theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
 
 export interface Tab<Value> extends Pick<ButtonProps, 'label' | 'icon' | 'iconTint' | 'aria-label'> {
   value: Value;
@@ -21,8 +21,16 @@ export function Tabs<Value extends string | number | null>({
   onSelect,
   children,
 }: TabsProps<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const selectedOffset = offsets[String(selectedValue)] ?? 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - TOUCH_TARGET_SIZE) });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       nestedScrollEnabled
       role="tablist"
@@ -41,6 +49,9 @@ export function Tabs<Value extends string | number | null>({
             aria-selected={isSelected}
             iconTint={isSelected ? undefined : iconTint}
             variant={isSelected ? 'selected' : 'secondary'}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets((previous) => ({ ...previous, [String(value)]: layout.x }))
+            }
             onPress={() => onSelect(value)}
           />
         );

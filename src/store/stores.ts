@@ -7,7 +7,7 @@ import { noteSchema } from '../lib/notes/note';
 import { childLockSchema } from '../lib/pin/pinState';
 import { lastActiveProfileSchema, profileSchema } from '../lib/profiles/profile';
 import { screenSettingsSchema } from '../lib/settings/screenSettings';
-import { weatherCacheSchema } from '../lib/weather/forecast';
+import { weatherCacheSchema } from '../lib/weather/weatherCache';
 import type { KeyValueStorage } from '../services/system';
 import { loadRecordStore, type RecordStore } from './persistence/recordStore';
 import type { StoreDefinition } from './persistence/storedValue';

@@ -1,6 +1,8 @@
 import { clockWidget } from './clock/ClockWidget';
 import type { WidgetDefinition } from './defineWidget';
 import { notesWidget } from './notes/NotesWidget';
+import { airQualityWidget } from './weather/AirQualityWidget';
+import { forecastWidget } from './weather/ForecastWidget';
 import { weatherWidget } from './weather/WeatherWidget';
 import type { SizeLimits } from '../lib/layout/grid';
 import type { WidgetType } from '../lib/layout/widgetTypes';
@@ -8,6 +10,8 @@ import type { WidgetType } from '../lib/layout/widgetTypes';
 export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   clock: clockWidget,
   weather: weatherWidget,
+  forecast: forecastWidget,
+  airQuality: airQualityWidget,
   notes: notesWidget,
 };
 

@@ -5,6 +5,10 @@ export interface DataCredit {
 
 export const DATA_CREDITS: DataCredit[] = [
   { label: 'Weather by Open-Meteo.com (CC BY 4.0)', url: 'https://open-meteo.com/' },
+  { label: 'Air quality by Copernicus (CAMS)', url: 'https://atmosphere.copernicus.eu/' },
+  { label: 'US alerts by the National Weather Service', url: 'https://www.weather.gov/' },
+  { label: 'Canadian alerts by Environment and Climate Change Canada', url: 'https://weather.gc.ca/' },
+  { label: 'German alerts by Deutscher Wetterdienst, through Bright Sky', url: 'https://brightsky.dev/' },
   { label: 'Places by GeoNames (CC BY 4.0)', url: 'https://www.geonames.org/' },
 ];
 
@@ -22,6 +26,12 @@ export const DATA_RECIPIENTS: DataRecipient[] = [
     name: 'Open-Meteo',
     disclosure:
       'The position of each place whose weather you show, rounded to about 1 km, and the city names you search for.',
-    hosts: ['api.open-meteo.com', 'geocoding-api.open-meteo.com'],
+    hosts: ['api.open-meteo.com', 'air-quality-api.open-meteo.com', 'geocoding-api.open-meteo.com'],
+  },
+  {
+    name: 'National Weather Service, Environment Canada and Bright Sky',
+    disclosure:
+      'To check for alerts, the position of a place in or near the US, Canada or Germany, rounded to about 1 km.',
+    hosts: ['api.weather.gov', 'api.weather.gc.ca', 'api.brightsky.dev'],
   },
 ];

@@ -6,6 +6,7 @@ import type { PageId } from '../../lib/pages/pageIds';
 import { AREA_ACCENTS } from '../../theme/palettes';
 import { HomePage } from '../home/HomePage';
 import { TodayPage } from '../today/TodayPage';
+import { WeatherPage } from '../weather/WeatherPage';
 
 interface PageDefinition {
   title: string;
@@ -21,4 +22,11 @@ interface PageDefinition {
 export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+  weather: {
+    title: 'Weather',
+    icon: 'weather-partly-cloudy',
+    accentName: 'blue',
+    isDark: true,
+    Page: WeatherPage,
+  },
 };

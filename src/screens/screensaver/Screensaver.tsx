@@ -2,7 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { ScreensaverChips } from './ScreensaverChips';
 import { DigitalClock } from '../../components/clock/DigitalClock';
+import { InlineWeather } from '../../components/weather/InlineWeather';
 import { useScreensaverPhase } from '../../hooks/screensaver/useScreensaver';
 import { useNow } from '../../hooks/time/useNow';
 import { getDriftPosition } from '../../lib/screensaver/driftPosition';
@@ -11,7 +13,6 @@ import { WAKE_GUARD_MS } from '../../store/session/idleMonitor';
 import { BLACK } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { ScreensaverChips } from './ScreensaverChips';
 
 function DriftingClock(): ReactNode {
   const { safeSize, safePadding } = useScreenLayout();
@@ -21,6 +22,7 @@ function DriftingClock(): ReactNode {
   return (
     <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
       <DigitalClock size={size} hasDate />
+      <InlineWeather fontSize={28} />
       <ScreensaverChips />
     </View>
   );

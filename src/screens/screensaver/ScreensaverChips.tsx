@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
+
 /** Every area's status chips. Each renders nothing while it has nothing to report. */
 export function ScreensaverChips(): ReactNode {
-  return <></>;
+  return (
+    <>
+      <SevereAlertChip />
+    </>
+  );
 }

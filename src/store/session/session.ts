@@ -8,6 +8,7 @@ import { createTicker, type Ticker } from './ticker';
 import type { AccentName } from '../../lib/appearance/appearance';
 import type { PageId } from '../../lib/pages/pageIds';
 import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
+import type { WeatherSelection } from '../../lib/weather/locations';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
 
@@ -34,6 +35,7 @@ export interface Session {
   systemUi: SystemUiTracker;
   ticker: Ticker;
   toast: StoreApi<Toast | null>;
+  weatherSelection: StoreApi<WeatherSelection | null>;
 }
 
 /** Resumes the last active profile, unless it has a PIN. */
@@ -52,5 +54,6 @@ export function createSession(services: Services, stores: Stores): Session {
     systemUi: createSystemUiTracker(),
     ticker: createTicker(),
     toast: createStore<Toast | null>(() => null),
+    weatherSelection: createStore<WeatherSelection | null>(() => null),
   };
 }
