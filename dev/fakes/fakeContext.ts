@@ -6,6 +6,8 @@ export const FAULT_TARGETS = [
   'storage',
   'location',
   'weather',
+  'alerts',
+  'airQuality',
   'calendar',
   'reminders',
   'contacts',

@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../theme/tokens';
+import { useScreenLayout } from '../theme/useScreenLayout';
 
 export interface Tab<Value> extends Pick<ButtonProps, 'label' | 'icon' | 'iconTint' | 'aria-label'> {
   value: Value;
@@ -14,15 +15,33 @@ interface TabsProps<Value> extends PropsWithChildren {
   onSelect: (value: Value) => void;
 }
 
-/** A scrolling strip of pills with one selected. `children` follow the last tab. */
+function centerTab(
+  strip: ScrollView | null,
+  tabLayout: LayoutRectangle | undefined,
+  stripWidth: number,
+): void {
+  if (tabLayout) strip?.scrollTo({ x: Math.max(0, tabLayout.x + (tabLayout.width - stripWidth) / 2) });
+}
+
+/** A scrolling strip of pills that keeps the selected one in view. `children` follow the last tab. */
 export function Tabs<Value extends string | number | null>({
   tabs,
   selectedValue,
   onSelect,
   children,
 }: TabsProps<Value>): ReactNode {
+  const { width } = useScreenLayout().safeSize;
+  const stripRef = useRef<ScrollView>(null);
+  const layoutsRef = useRef(new Map<Value, LayoutRectangle>());
+
+  useEffect(
+    () => centerTab(stripRef.current, layoutsRef.current.get(selectedValue), width),
+    [selectedValue, width],
+  );
+
   return (
     <ScrollView
+      ref={stripRef}
       horizontal
       nestedScrollEnabled
       role="tablist"
@@ -39,8 +58,13 @@ export function Tabs<Value extends string | number | null>({
             {...tab}
             role="tab"
             aria-selected={isSelected}
+            feedback="dim"
             iconTint={isSelected ? undefined : iconTint}
             variant={isSelected ? 'selected' : 'secondary'}
+            onLayout={({ nativeEvent: { layout } }) => {
+              layoutsRef.current.set(value, layout);
+              if (isSelected) centerTab(stripRef.current, layout, width);
+            }}
             onPress={() => onSelect(value)}
           />
         );

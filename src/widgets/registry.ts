@@ -5,6 +5,8 @@ import type { WidgetDefinition } from './defineWidget';
 import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
 import { notesWidget } from './notes/NotesWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
+import { airQualityWidget } from './weather/AirQualityWidget';
+import { forecastWidget } from './weather/ForecastWidget';
 import { weatherWidget } from './weather/WeatherWidget';
 import type { SizeLimits } from '../lib/layout/grid';
 import type { WidgetType } from '../lib/layout/widgetTypes';
@@ -14,6 +16,8 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   weather: weatherWidget,
   calendar: calendarWidget,
   reminders: remindersWidget,
+  forecast: forecastWidget,
+  airQuality: airQualityWidget,
   notes: notesWidget,
   birthdays: birthdaysWidget,
   leaveTime: leaveTimeWidget,

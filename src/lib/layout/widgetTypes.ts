@@ -6,6 +6,8 @@ export const WIDGET_TYPES = [
   'reminders',
   'notes',
   'birthdays',
+  'forecast',
+  'airQuality',
   'leaveTime',
 ] as const;
 

@@ -7,6 +7,7 @@ import { AREA_ACCENTS } from '../../theme/palettes';
 import { CalendarPage } from '../calendar/CalendarPage';
 import { HomePage } from '../home/HomePage';
 import { TodayPage } from '../today/TodayPage';
+import { WeatherPage } from '../weather/WeatherPage';
 
 interface PageDefinition {
   title: string;
@@ -27,5 +28,12 @@ export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
     icon: 'calendar-blank',
     accentName: AREA_ACCENTS.calendar,
     Page: CalendarPage,
+  },
+  weather: {
+    title: 'Weather',
+    icon: 'weather-partly-cloudy',
+    accentName: 'blue',
+    isDark: true,
+    Page: WeatherPage,
   },
 };
