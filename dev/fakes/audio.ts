@@ -7,7 +7,8 @@ export interface FakeAudio extends AudioSessionManager {
   leases: Set<symbol>;
 }
 
-export function createFakeAudio(): FakeAudio {
+/** Records each request, and passes it to `output` if given. */
+export function createFakeAudio(output?: AudioSessionManager): FakeAudio {
   const playedSounds: SoundRequest[] = [];
   const loopingSounds = new Set<SoundRequest>();
   const leases = new Set<symbol>();
@@ -18,7 +19,11 @@ export function createFakeAudio(): FakeAudio {
     playSound: (request) => {
       playedSounds.push(request);
       if (request.isLooping) loopingSounds.add(request);
-      return () => void loopingSounds.delete(request);
+      const stopOutput = output?.playSound(request);
+      return () => {
+        loopingSounds.delete(request);
+        stopOutput?.();
+      };
     },
     acquireSession: () => {
       const lease = Symbol('lease');

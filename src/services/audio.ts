@@ -2,6 +2,8 @@ export interface SoundRequest {
   /** An imported audio asset. */
   source: number;
   isLooping?: boolean;
+  /** Starts quietly and reaches full volume after this time. */
+  rampDurationMs?: number;
 }
 
 /** The only owner of the audio session. Other audio is lowered while a sound plays, and restored afterwards. */
