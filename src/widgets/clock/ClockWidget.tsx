@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { DigitalClock } from '../../components/clock/DigitalClock';
+import { ClockFace } from '../../components/clock/ClockFace';
 import { FieldGroup } from '../../components/FieldGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { defineWidget, type WidgetOptionsProps, type WidgetProps } from '../defineWidget';
@@ -15,7 +15,7 @@ function ClockWidget({ config, size }: WidgetProps<ClockConfig>): ReactNode {
   const padding = Math.min(size.width, size.height, 140) * 0.1;
   return (
     <View style={{ padding }}>
-      <DigitalClock
+      <ClockFace
         size={{ width: size.width - 2 * padding, height: size.height - 2 * padding }}
         hasDate={config.hasDate}
       />
@@ -37,7 +37,7 @@ export const clockWidget = defineWidget({
   icon: 'clock-outline',
   accentName: null,
   sizeLimits: { minimum: { w: 2, h: 1 }, default: { w: 4, h: 3 }, maximum: { w: 12, h: 8 } },
-  targetPageId: null,
+  targetPageId: 'clock',
   configSchema,
   Content: ClockWidget,
   Options: ClockOptions,

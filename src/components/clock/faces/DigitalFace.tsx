@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocale } from '../../hooks/settings/useLocale';
-import { useNow } from '../../hooks/time/useNow';
-import type { Size } from '../../lib/geometry';
-import { clampNumber } from '../../lib/math';
-import { formatDate, formatTime, getClockParts } from '../../lib/time/format';
-import { Text } from '../Text';
+import type { FaceProps } from './faceProps';
+import { clampNumber } from '../../../lib/math';
+import { formatDate, formatTime, getClockParts } from '../../../lib/time/format';
+import { Text } from '../../Text';
 
 // Dimensions of the widest values in Inter Light, as multiples of the font size.
 const DIGIT_PAIR_WIDTH = 1.25;
@@ -15,15 +13,15 @@ const PERIOD_WIDTH = 0.35;
 const LINE_HEIGHT = 1.12;
 const FULL_DATE_WIDTH = 13;
 
-interface DigitalClockProps {
-  size: Size;
-  hasDate: boolean;
-}
-
 /** The time and date, as large as `size` allows. A tall box stacks the hours above the minutes. */
-export function DigitalClock({ size: { width, height }, hasDate }: DigitalClockProps): ReactNode {
-  const now = useNow();
-  const locale = useLocale();
+export function DigitalFace({
+  size: { width, height },
+  hasDate,
+  isCentered,
+  now,
+  locale,
+  palette,
+}: FaceProps): ReactNode {
   const { hours, minutes, period } = getClockParts(now, locale);
 
   const isStacked = height > width * 1.2;
@@ -37,24 +35,27 @@ export function DigitalClock({ size: { width, height }, hasDate }: DigitalClockP
     width >= Math.floor(dateSize * FULL_DATE_WIDTH) ? 'full' : width >= dateSize * 7 ? 'medium' : 'dayMonth';
 
   return (
-    <View style={[styles.clock, { width, height }]}>
+    <View style={[styles.clock, { width, height, alignItems: isCentered ? 'center' : 'stretch' }]}>
       <View
         accessible
         role="timer"
         aria-label={formatTime(now, locale)}
         style={isStacked ? null : styles.inlineTime}
       >
-        <Text variant="numeral" size={timeSize}>
+        <Text variant="numeral" size={timeSize} style={{ color: palette.primary }}>
           {isStacked ? `${hours.padStart(2, '0')}\n${minutes}` : `${hours}:${minutes}`}
         </Text>
         {period ? (
-          <Text color="muted" size={isStacked ? dateSize : Math.max(13, timeSize * 0.22)}>
+          <Text
+            style={{ color: palette.secondary }}
+            size={isStacked ? dateSize : Math.max(13, timeSize * 0.22)}
+          >
             {period}
           </Text>
         ) : null}
       </View>
       {hasDate ? (
-        <Text color="muted" size={dateSize} numberOfLines={1}>
+        <Text style={{ color: palette.secondary }} size={dateSize} numberOfLines={1}>
           {formatDate(now, dateStyle, locale)}
         </Text>
       ) : null}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { TimerForm } from './TimerForm';
+import { useCloseSheet } from '../../hooks/ui/useSheets';
+import { useScreenLayout } from '../../theme/useScreenLayout';
+import { Sheet } from '../Sheet';
+
+export function NewTimerSheet(): ReactNode {
+  const { isPhone, isLandscape } = useScreenLayout();
+  const closeSheet = useCloseSheet();
+  const isWide = isPhone && isLandscape;
+  return (
+    <Sheet title="New timer" isWide={isWide}>
+      <TimerForm isWide={isWide} onStarted={closeSheet} />
+    </Sheet>
+  );
+}
