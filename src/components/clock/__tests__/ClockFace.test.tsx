@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { processColor } from 'react-native';
+import { processColor, StyleSheet } from 'react-native';
 
 import { createTestServices } from '../../../../test/renderApp';
 import { installFakeTimers } from '../../../../test/time';
@@ -18,7 +18,9 @@ test.each(CLOCK_FACE_IDS)('the tinted %s face states the time and uses no theme 
     </AppStateContext>,
   );
 
-  const tree = JSON.stringify(screen.toJSON());
+  const tree = JSON.stringify(screen.toJSON(), (key, value) =>
+    key === 'style' ? StyleSheet.flatten(value) : value,
+  );
   const colors = [TINT, SCHEME_COLORS.dark.text, SCHEME_COLORS.dark.muted, ACCENT_COLORS.dark.blue];
 
   expect(screen.getByRole('timer', { name: '07:42' })).toBeOnTheScreen();

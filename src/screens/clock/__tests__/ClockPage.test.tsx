@@ -117,6 +117,7 @@ describe('alarms', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Rings in 7 h 20 min')).toBeOnTheScreen();
+    expect(screen.getByText(/sounds once and obeys silent mode/)).toBeOnTheScreen();
     expect(services.notifications.listPending()).toMatchObject([
       { soundId: 'bells', trigger: { type: 'weekly', day: 5, time: '15:02' } },
     ]);
