@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 
+import { createFakeAudio } from './fakes/audio';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
 import { serializePins } from './fakes/security';
 import { serializeRecords, type StoredRecords } from './fakes/storage';
@@ -9,6 +10,7 @@ import type { LaunchOptions } from './launchOptions';
 import { addLiveProviders } from './liveProviders';
 import { SAMPLE_PINS } from './sample/profiles';
 import { SCENARIOS } from './scenarios';
+import { createAudioSessionManager } from '../src/device/audioSessionManager';
 import { deviceBrowser } from '../src/device/browser';
 import type { KeyValueStorage } from '../src/services/system';
 
@@ -59,7 +61,11 @@ export function startDevSession(options: LaunchOptions): DevSession {
     secureStorage: createSeededStorage(`${getKeyPrefix(options)}secure/`, serializePins(SAMPLE_PINS)),
     storage: createSeededStorage(getKeyPrefix(options), serializeRecords(buildInitialRecords(options))),
   });
-  const services = { ...addLiveProviders(fakes, usesLiveProviders), browser: deviceBrowser };
+  const services = {
+    ...addLiveProviders(fakes, usesLiveProviders),
+    audio: createFakeAudio(createAudioSessionManager()),
+    browser: deviceBrowser,
+  };
   devGlobals.fakeServices = services;
   return { id: services.crypto.createId(), options, services, usesLiveProviders };
 }

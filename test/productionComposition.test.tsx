@@ -25,6 +25,12 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB', temperatureUnit: 'celsius' }],
   getCalendars: () => [{ uses24hourClock: true }],
 }));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  getPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
+  getAllScheduledNotificationsAsync: async () => [],
+  dismissAllNotificationsAsync: async () => {},
+}));
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
   addNetworkStateListener: () => ({ remove: () => {} }),

@@ -1,6 +1,7 @@
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
@@ -36,6 +37,7 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogs;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
+  notifications: FakeNotifications;
   ownerAuthentication: FakeOwnerAuthentication;
   permissions: FakePermissions;
 }
@@ -56,6 +58,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     lifecycle,
     locale: { getLocale: () => options.locale },
     location: createFakeLocationSource(context),
+    notifications: createFakeNotifications(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
     secureStorage: options.secureStorage,

@@ -1,5 +1,6 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { buildSampleAlarms } from './alarms';
 import { BRISTOL, LISBON, TOKYO } from './cities';
 import { buildSampleForecast } from './forecast';
 import { buildSampleNotes } from './notes';
@@ -24,6 +25,7 @@ export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): 
   const profiles = buildSampleProfiles(now, householdSize);
   const fetchedAt = subMinutes(now, 10);
   return {
+    alarms: buildSampleAlarms(now),
     notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
     profiles,
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),

@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../theme/tokens';
 
-export interface Tab<Value> extends Pick<ButtonProps, 'label' | 'icon' | 'iconTint' | 'aria-label'> {
+export interface Tab<Value> extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'iconTint' | 'aria-label' | 'style'
+> {
   value: Value;
 }
 

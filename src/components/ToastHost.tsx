@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,7 +13,7 @@ import { useScreenLayout } from '../theme/useScreenLayout';
 
 const TOAST_DURATION_MS = 6000;
 
-function ToastView({ message, action }: Toast): ReactNode {
+export function ToastView({ message, action }: Toast): ReactNode {
   const { colors } = useTheme();
   useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
   return (
@@ -74,11 +74,13 @@ function StorageNotice(): ReactNode {
   ) : null;
 }
 
-export function ToastHost(): ReactNode {
+/** `children` are notices that stay until they are dismissed. */
+export function ToastHost({ children }: PropsWithChildren): ReactNode {
   const { safePadding } = useScreenLayout();
   return (
     <ThemeScope isDark>
       <View style={[styles.host, safePadding]}>
+        {children}
         <StorageNotice />
         <TransientToast />
       </View>

@@ -15,6 +15,7 @@ import { deviceLocation } from './location';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeOverlayWindow } from './NativeOverlayWindow';
 import { NativePagerView } from './NativePagerView';
+import { createNotificationService } from './notifications';
 import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
 import { deviceSecureStorage } from './secureStorage';
@@ -35,6 +36,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
     location: deviceLocation,
+    notifications: createNotificationService(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
     secureStorage: deviceSecureStorage,

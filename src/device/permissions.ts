@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
+import { NOTIFICATION_PERMISSION } from './notifications';
 import { adaptExpoPermission, UNSUPPORTED_PERMISSION, type PermissionAdapter } from './permissionAdapter';
 import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';
@@ -25,6 +26,7 @@ const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
     () => MediaLibrary.requestPermissionsAsync(false, ['photo']),
   ),
   contacts: adaptExpoPermission(Contacts.getPermissionsAsync, Contacts.requestPermissionsAsync),
+  notifications: NOTIFICATION_PERMISSION,
 };
 
 export const devicePermissions: PermissionService = {

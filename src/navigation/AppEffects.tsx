@@ -1,3 +1,4 @@
+import { useClockScheduling } from '../hooks/clock/useClockScheduling';
 import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
 import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
 import { useSystemEvents } from '../hooks/system/useSystemEvents';
@@ -9,5 +10,6 @@ export function AppEffects(): null {
   useWakeLock('display');
   useIdleTimeout();
   useProfileAutoLock();
+  useClockScheduling();
   return null;
 }

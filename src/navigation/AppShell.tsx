@@ -12,6 +12,7 @@ import { useIsForeground } from '../hooks/system/useIsForeground';
 import { VisibilityScope } from '../hooks/ui/visibility';
 import { MAX_FONT_SCALE } from '../lib/appearance/appearance';
 import { clampNumber } from '../lib/math';
+import { MissedNotice } from '../screens/clock/MissedNotice';
 import { PrivacyCover } from '../screens/profiles/PrivacyCover';
 import { useServices } from '../services/useServices';
 import { useSession } from '../store/appState';
@@ -64,7 +65,9 @@ export function AppShell(): ReactNode {
               <SheetHost>
                 <RootNavigator />
               </SheetHost>
-              <ToastHost />
+              <ToastHost>
+                <MissedNotice />
+              </ToastHost>
               <PrivacyCover />
             </OverlayHost>
           </ActivityObserver>

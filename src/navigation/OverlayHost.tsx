@@ -1,8 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useIsRinging } from '../hooks/clock/useClockAlerts';
 import { useScreensaverPhase } from '../hooks/screensaver/useScreensaver';
 import { VisibilityScope } from '../hooks/ui/visibility';
+import { RingingOverlay } from '../screens/clock/RingingOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
 
@@ -10,7 +12,8 @@ import { useServices } from '../services/useServices';
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
   const isScreensaverOpen = useScreensaverPhase() !== 'closed';
-  const isCovered = isScreensaverOpen;
+  const isRinging = useIsRinging();
+  const isCovered = isScreensaverOpen || isRinging;
 
   useEffect(() => {
     if (isCovered) Keyboard.dismiss();
@@ -23,7 +26,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       </View>
       {isCovered ? (
         <OverlayWindow>
-          <Screensaver />
+          {isScreensaverOpen ? <Screensaver /> : null}
+          {isRinging ? <RingingOverlay /> : null}
         </OverlayWindow>
       ) : null}
     </>

@@ -1,5 +1,6 @@
 import type { AudioSessionManager } from './audio';
 import type { NativeViews } from './nativeViews';
+import type { NotificationService } from './notifications';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -27,6 +28,7 @@ export interface Services extends NativeViews {
   lifecycle: LifecycleSource;
   locale: LocaleSource;
   location: LocationSource;
+  notifications: NotificationService;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
   secureStorage: KeyValueStorage;

@@ -12,6 +12,9 @@ import type { KeyValueStorage } from '../services/system';
 import { loadRecordStore, type RecordStore } from './persistence/recordStore';
 import type { StoreDefinition } from './persistence/storedValue';
 import type { WriteQueue } from './persistence/writeQueue';
+import { storedAlarmSchema } from '../lib/clock/alarm';
+import { stopwatchSchema } from '../lib/clock/stopwatch';
+import { timerSchema } from '../lib/clock/timer';
 
 function defineStore<Item>(
   name: string,
@@ -23,6 +26,7 @@ function defineStore<Item>(
 
 /** Every persisted store. A record with a `profileId` belongs to that profile; any other, to the device. */
 export const STORE_DEFINITIONS = {
+  alarms: defineStore('alarms', storedAlarmSchema, ({ id }) => id),
   childLock: defineStore('childLock', childLockSchema, ({ id }) => id),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
   lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
@@ -30,6 +34,8 @@ export const STORE_DEFINITIONS = {
   profiles: defineStore('profiles', profileSchema, ({ id }) => id),
   savedCities: defineStore('savedCities', savedCitySchema, ({ id }) => id),
   screenSettings: defineStore('screenSettings', screenSettingsSchema, ({ profileId }) => profileId),
+  stopwatch: defineStore('stopwatch', stopwatchSchema, () => 'stopwatch'),
+  timers: defineStore('timers', timerSchema, ({ id }) => id),
   weatherCache: defineStore('weatherCache', weatherCacheSchema, ({ locationKey }) => locationKey),
   widgets: defineStore('widgets', widgetPlacementSchema, ({ id }) => id),
 };

@@ -12,3 +12,17 @@ test('iOS asks for location only while the app is in use', () => {
     'NSLocationWhenInUseUsageDescription',
   ]);
 });
+
+test('Android declares the exact-alarm permissions', () => {
+  expect(manifest['uses-permission'].map(({ $ }) => $)).toEqual(
+    expect.arrayContaining([
+      { 'android:name': 'android.permission.USE_EXACT_ALARM' },
+      { 'android:name': 'android.permission.SCHEDULE_EXACT_ALARM', 'android:maxSdkVersion': '32' },
+    ]),
+  );
+});
+
+test('iOS has time-sensitive notifications and no push entitlement', () => {
+  expect(ios.entitlements['com.apple.developer.usernotifications.time-sensitive']).toBe(true);
+  expect(ios.entitlements).not.toHaveProperty('aps-environment');
+});

@@ -1,4 +1,4 @@
 /** Every page, in default order. */
-export const PAGE_IDS = ['today', 'home'] as const;
+export const PAGE_IDS = ['today', 'home', 'clock'] as const;
 
 export type PageId = (typeof PAGE_IDS)[number];

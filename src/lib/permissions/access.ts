@@ -6,6 +6,7 @@ export const PERMISSION_NAMES = [
   'reminders',
   'photos',
   'contacts',
+  'notifications',
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

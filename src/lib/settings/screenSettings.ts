@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { CLOCK_FACE_IDS } from '../clock/identifiers';
 import { timeOfDaySchema } from '../time/schemas';
 
 export const IDLE_MIN_RANGE = { minimum: 1, maximum: 60, step: 1 };
@@ -11,6 +12,7 @@ export type Units = z.infer<typeof unitsSchema>;
 
 export const screenSettingsSchema = z.object({
   profileId: z.string().min(1),
+  clockFaceId: z.enum(CLOCK_FACE_IDS).default('digital'),
   saverType: z.enum(['clock', 'photos']).default('clock'),
   idleMin: z.int().min(IDLE_MIN_RANGE.minimum).max(IDLE_MIN_RANGE.maximum).default(10),
   dimStart: timeOfDaySchema.default('22:00'),

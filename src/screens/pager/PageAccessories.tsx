@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HeaderTimerChip } from '../../components/clock/HeaderTimerChip';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -42,6 +43,7 @@ export function PageAccessories({ pageId }: { pageId: PageId }): ReactNode {
   const hasClock = pageId !== 'today' && (!isPhone || isLandscape);
   return (
     <>
+      <HeaderTimerChip />
       {hasClock ? <HeaderClock /> : null}
       <AvatarButton />
     </>

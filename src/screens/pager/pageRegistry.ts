@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import type { AccentName } from '../../lib/appearance/appearance';
 import type { PageId } from '../../lib/pages/pageIds';
 import { AREA_ACCENTS } from '../../theme/palettes';
+import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
 import { TodayPage } from '../today/TodayPage';
 
@@ -21,4 +22,5 @@ interface PageDefinition {
 export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+  clock: { title: 'Clock', icon: 'clock-outline', accentName: AREA_ACCENTS.clock, Page: ClockPage },
 };

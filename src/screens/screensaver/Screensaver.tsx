@@ -2,7 +2,8 @@ import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { DigitalClock } from '../../components/clock/DigitalClock';
+import { ScreensaverChips } from './ScreensaverChips';
+import { ClockFace } from '../../components/clock/ClockFace';
 import { useScreensaverPhase } from '../../hooks/screensaver/useScreensaver';
 import { useNow } from '../../hooks/time/useNow';
 import { getDriftPosition } from '../../lib/screensaver/driftPosition';
@@ -11,7 +12,6 @@ import { WAKE_GUARD_MS } from '../../store/session/idleMonitor';
 import { BLACK } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { ScreensaverChips } from './ScreensaverChips';
 
 function DriftingClock(): ReactNode {
   const { safeSize, safePadding } = useScreenLayout();
@@ -20,7 +20,7 @@ function DriftingClock(): ReactNode {
   const { x, y } = getDriftPosition(useNow(), size, safeSize);
   return (
     <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
-      <DigitalClock size={size} hasDate />
+      <ClockFace size={size} hasDate />
       <ScreensaverChips />
     </View>
   );

@@ -6,6 +6,7 @@ import type { Stores } from '../stores';
 import { createSystemUiTracker, type SystemUiTracker } from './systemUiTracker';
 import { createTicker, type Ticker } from './ticker';
 import type { AccentName } from '../../lib/appearance/appearance';
+import type { ClockTabId } from '../../lib/clock/identifiers';
 import type { PageId } from '../../lib/pages/pageIds';
 import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
 import type { Services } from '../../services/Services';
@@ -28,6 +29,7 @@ export interface Session {
   activeProfileId: StoreApi<string>;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
+  selectedClockTabId: StoreApi<ClockTabId>;
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
   sheets: StoreApi<readonly OpenSheet[]>;
@@ -47,6 +49,7 @@ export function createSession(services: Services, stores: Stores): Session {
     activeProfileId: createStore(() => getInitialProfileId(stores)),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
+    selectedClockTabId: createStore<ClockTabId>(() => 'faces'),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
     systemUi: createSystemUiTracker(),
