@@ -5,6 +5,7 @@ import { ServiceError } from '../../src/lib/serviceError';
 export const FAULT_TARGETS = [
   'storage',
   'location',
+  'notifications',
   'weather',
   'alerts',
   'airQuality',

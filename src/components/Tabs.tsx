@@ -5,7 +5,10 @@ import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../theme/tokens';
 import { useScreenLayout } from '../theme/useScreenLayout';
 
-export interface Tab<Value> extends Pick<ButtonProps, 'label' | 'icon' | 'iconTint' | 'aria-label'> {
+export interface Tab<Value> extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'iconTint' | 'aria-label' | 'style'
+> {
   value: Value;
 }
 

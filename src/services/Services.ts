@@ -1,6 +1,7 @@
 import type { AudioSessionManager } from './audio';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { NativeViews } from './nativeViews';
+import type { NotificationService } from './notifications';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -32,6 +33,7 @@ export interface Services extends NativeViews {
   lifecycle: LifecycleSource;
   locale: LocaleSource;
   location: LocationSource;
+  notifications: NotificationService;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
   secureStorage: KeyValueStorage;

@@ -7,6 +7,7 @@ import { notesWidget } from './notes/NotesWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { airQualityWidget } from './weather/AirQualityWidget';
 import { forecastWidget } from './weather/ForecastWidget';
+import { timersWidget } from './timers/TimersWidget';
 import { weatherWidget } from './weather/WeatherWidget';
 import type { SizeLimits } from '../lib/layout/grid';
 import type { WidgetType } from '../lib/layout/widgetTypes';
@@ -18,6 +19,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   reminders: remindersWidget,
   forecast: forecastWidget,
   airQuality: airQualityWidget,
+  timers: timersWidget,
   notes: notesWidget,
   birthdays: birthdaysWidget,
   leaveTime: leaveTimeWidget,

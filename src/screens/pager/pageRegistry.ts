@@ -5,6 +5,7 @@ import type { AccentName } from '../../lib/appearance/appearance';
 import type { PageId } from '../../lib/pages/pageIds';
 import { AREA_ACCENTS } from '../../theme/palettes';
 import { CalendarPage } from '../calendar/CalendarPage';
+import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
@@ -36,4 +37,5 @@ export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
     isDark: true,
     Page: WeatherPage,
   },
+  clock: { title: 'Clock', icon: 'clock-outline', accentName: AREA_ACCENTS.clock, Page: ClockPage },
 };

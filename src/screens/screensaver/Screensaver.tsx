@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { ScreensaverChips } from './ScreensaverChips';
-import { DigitalClock } from '../../components/clock/DigitalClock';
+import { ClockFace } from '../../components/clock/ClockFace';
 import { InlineWeather } from '../../components/weather/InlineWeather';
 import { useScreensaverPhase } from '../../hooks/screensaver/useScreensaver';
 import { useNow } from '../../hooks/time/useNow';
@@ -21,7 +21,7 @@ function DriftingClock(): ReactNode {
   const { x, y } = getDriftPosition(useNow(), size, safeSize);
   return (
     <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
-      <DigitalClock size={size} hasDate />
+      <ClockFace size={size} hasDate />
       <InlineWeather fontSize={28} />
       <ScreensaverChips />
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { LeaveTimeChip } from '../../components/calendar/LeaveTimeChip';
 import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
+import { MissedChip, TimerChip } from '../../components/clock/statusChips';
 
 /** Every area's status chips. Each renders nothing while it has nothing to report. */
 export function ScreensaverChips(): ReactNode {
@@ -9,6 +10,8 @@ export function ScreensaverChips(): ReactNode {
     <>
       <LeaveTimeChip />
       <SevereAlertChip />
+      <TimerChip />
+      <MissedChip />
     </>
   );
 }
