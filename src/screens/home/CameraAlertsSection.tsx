@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { FieldGroup } from '../../components/FieldGroup';
 import { ActionRow } from '../../components/FieldRow';
+import { StateMessage } from '../../components/StateCard';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useHomeSettings, useUpdateHomeSettings } from '../../hooks/home/useHomeSettings';
 import { useAccessStatus, useResolveAccess } from '../../hooks/permissions/usePermissions';
-import { StateMessage } from '../../components/StateCard';
 
 export function CameraAlertsSection(): ReactNode {
   const settings = useHomeSettings();

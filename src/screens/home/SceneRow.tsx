@@ -5,11 +5,11 @@ import { Button } from '../../components/Button';
 import { useRunScene } from '../../components/home/useHomeControls';
 import type { IconName } from '../../components/Icon';
 import { useIsSceneRunning, useScenes } from '../../hooks/home/useScenes';
+import { divideLength } from '../../lib/geometry';
 import type { Scene } from '../../lib/home/accessory';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { divideLength } from '../../lib/geometry';
 
 /** HomeKit does not expose the icon that the user chose for a scene. */
 const SCENE_ICONS: [RegExp, IconName][] = [

@@ -35,7 +35,9 @@ export function createCommandSender(source: HomeSource, store: AccessoryStore): 
       unsubscribe = store.subscribe(checkState);
       checkState();
     });
-    await applyTimeout(report, target.doorTarget ? DOOR_TRAVEL_TIMEOUT_MS : REQUEST_TIMEOUT_MS).finally(unsubscribe);
+    await applyTimeout(report, target.doorTarget ? DOOR_TRAVEL_TIMEOUT_MS : REQUEST_TIMEOUT_MS).finally(
+      unsubscribe,
+    );
   }
 
   async function writeTarget(accessoryId: string, target: TargetState): Promise<void> {

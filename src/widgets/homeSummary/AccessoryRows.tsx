@@ -39,7 +39,8 @@ function AccessoryRow({ accessoryId, width }: { accessoryId: string; width: numb
 export function AccessoryRows({ homeId, width, height }: Size & { homeId: string }): ReactNode {
   const { fontScale } = useTheme();
   const columnCount = countFittingItems(width, MIN_COLUMN_WIDTH * fontScale, SPACING.sm);
-  const rowCount = countFittingItems(height, getRowHeight(fontScale), SPACING.md);
+  const rowHeight = getRowHeight(fontScale);
+  const rowCount = countFittingItems(height, rowHeight, height < 3 * rowHeight ? SPACING.xs : SPACING.md);
   const accessoryIds = useHomeAccessories(homeId, (accessories, now) =>
     sortByRelevance(accessories, now)
       .slice(0, columnCount * rowCount)

@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildLayout } from '../../../../test/builders/layout';
 import { buildScreenSettings } from '../../../../test/builders/settings';
 import { pressLabel, renderHomePage, reportState } from '../../../../test/homeInteractions';
-import { advanceTime, openPage, setFaultMode, setLifecycleState, setOnline } from '../../../../test/interactions';
+import {
+  advanceTime,
+  openPage,
+  setFaultMode,
+  setLifecycleState,
+  setOnline,
+} from '../../../../test/interactions';
 import { relaunchApp, renderApp } from '../../../../test/renderApp';
 import { recordRenders } from '../../../../test/renderRecorder';
 import { MINUTE_MS } from '../../../lib/time/durations';

@@ -23,7 +23,7 @@ function CameraScreen({ view, children }: PropsWithChildren<{ view: CameraView }
   const { home, idleMonitor } = useSession();
   const { dismissView, recordTouch } = home.cameraPresenter;
   const { colors } = useTheme();
-  const { isPhone, safePadding, margin } = useScreenLayout();
+  const { isPhone, isLandscape, safePadding, margin } = useScreenLayout();
   const accessory = useAccessoryMap((accessories) => accessories.get(accessoryId));
   const camera = accessory?.camera;
   const feed = useCameraFeed(accessoryId, Boolean(camera));
@@ -47,7 +47,7 @@ function CameraScreen({ view, children }: PropsWithChildren<{ view: CameraView }
       </View>
       <LinearGradient
         colors={[SCRIM_COLOR, CLEAR_COLOR, CLEAR_COLOR, SCRIM_COLOR]}
-        locations={[isPhone ? 0.17 : 0.11, 0.32, 0.7, 1]}
+        locations={[isPhone ? 0.2 : 0.11, 0.32, 0.7, 1]}
         style={styles.layer}
       />
       <View style={[styles.content, { paddingVertical: margin }]}>
@@ -56,7 +56,7 @@ function CameraScreen({ view, children }: PropsWithChildren<{ view: CameraView }
         <View style={styles.status}>
           {camera ? <FeedStatus {...feed} /> : <IconDisc icon="bell-ring" size={isPhone ? 110 : 220} />}
         </View>
-        <View style={styles.actions}>
+        <View style={[styles.actions, { flexDirection: isPhone && !isLandscape ? 'column' : 'row' }]}>
           {camera?.hasSpeaker && feed.stream.status !== 'failed' ? (
             // A new key ends Talk when the stream ends.
             <TalkButton
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: SPACING.sm },
   accessories: { alignItems: 'center' },
   status: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 16 },
-  talk: { minWidth: 290 },
+  actions: { justifyContent: 'center', gap: 16 },
+  talk: { minWidth: 330 },
   dismiss: { minWidth: 210 },
 });

@@ -10,6 +10,26 @@ const HUE_COLORS = ['#FF5C5C', '#FFE95C', '#5CE86B', '#5CE8F0', '#5C6BFF', '#F05
 const WHITE_COLORS = ['#BFDCFF', '#FFEBC8', '#FFA53D'] as const;
 const UNSATURATED_COLOR = '#E4E2DE';
 
+/** One name per 30° of hue. */
+const HUE_NAMES = [
+  'Red',
+  'Orange',
+  'Yellow',
+  'Lime',
+  'Green',
+  'Mint',
+  'Turquoise',
+  'Sky blue',
+  'Blue',
+  'Violet',
+  'Magenta',
+  'Pink',
+] as const;
+
+function formatHue(hue: number): string {
+  return HUE_NAMES[Math.round(hue / 30)] ?? HUE_NAMES[0];
+}
+
 function formatLevel(level: number): string {
   return formatPercentage(level / 100);
 }
@@ -49,7 +69,7 @@ export function LevelControls({ accessory, state, onChange }: ControlProps): Rea
         label="Colour"
         range={ranges.hue}
         value={state.hue}
-        formatValue={(hue) => `${Math.round(hue)}°`}
+        formatValue={formatHue}
         trackColors={HUE_COLORS}
         // A hue has no effect at zero saturation.
         onChange={(hue) => onChange({ isOn: true, hue, saturation: state.saturation || 100 })}
