@@ -10,6 +10,7 @@ import { useTheme } from '../../src/theme/ThemeProvider';
 import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
 import type { DevSession } from '../devSession';
 import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
+import { HomeControls } from './HomeControls';
 import { ProfileControls } from './ProfileControls';
 import { ServiceControls } from './ServiceControls';
 
@@ -54,6 +55,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
             />
           ))}
         </FieldGroup>
+        <HomeControls services={session.services} />
         <ProfileControls services={session.services} />
         <ServiceControls session={session} />
       </ScrollView>

@@ -1,5 +1,6 @@
 import { createFakeAudio, type FakeAudio } from './audio';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
+import { createFakeHome, type FakeHome } from './home';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
@@ -34,6 +35,7 @@ export interface FakeServices extends Services {
   context: FakeContext;
   audio: FakeAudio;
   dialogs: FakeDialogs;
+  home: FakeHome;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
   ownerAuthentication: FakeOwnerAuthentication;
@@ -52,6 +54,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     crypto: fakeCrypto,
     dialogs: createFakeDialogs(),
     haptics: { playEffect: () => undefined },
+    home: createFakeHome(context),
     keepAwake: createFakeKeepAwake(),
     lifecycle,
     locale: { getLocale: () => options.locale },

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { ServiceError } from '../../src/lib/serviceError';
 
-export const FAULT_TARGETS = ['storage', 'location', 'weather'] as const;
+export const FAULT_TARGETS = ['storage', 'location', 'weather', 'home', 'cameraStream'] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];
 

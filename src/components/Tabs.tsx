@@ -4,7 +4,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../theme/tokens';
 
-export interface Tab<Value> extends Pick<ButtonProps, 'label' | 'icon' | 'iconTint' | 'aria-label'> {
+export interface Tab<Value> extends Pick<
+  ButtonProps,
+  'label' | 'icon' | 'iconTint' | 'variant' | 'aria-label'
+> {
   value: Value;
 }
 
@@ -31,7 +34,7 @@ export function Tabs<Value extends string | number | null>({
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {tabs.map(({ value, iconTint, ...tab }) => {
+      {tabs.map(({ value, iconTint, variant, ...tab }) => {
         const isSelected = value === selectedValue;
         return (
           <Button
@@ -40,7 +43,7 @@ export function Tabs<Value extends string | number | null>({
             role="tab"
             aria-selected={isSelected}
             iconTint={isSelected ? undefined : iconTint}
-            variant={isSelected ? 'selected' : 'secondary'}
+            variant={isSelected ? 'selected' : variant}
             onPress={() => onSelect(value)}
           />
         );

@@ -8,6 +8,7 @@ import { deviceCrypto } from './crypto';
 import { deviceDialogs } from './dialogs';
 import { deviceHaptics } from './haptics';
 import { HiddenSystemBars } from './HiddenSystemBars';
+import { createDeviceHome } from './home/deviceHome';
 import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
@@ -31,6 +32,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     crypto: deviceCrypto,
     dialogs: deviceDialogs,
     haptics: deviceHaptics,
+    home: createDeviceHome(),
     keepAwake: deviceKeepAwake,
     lifecycle: deviceLifecycle,
     locale: deviceLocale,

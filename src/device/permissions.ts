@@ -4,12 +4,14 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
+import { HOME_PERMISSION, MICROPHONE_PERMISSION } from './home/deviceHome';
 import { adaptExpoPermission, UNSUPPORTED_PERMISSION, type PermissionAdapter } from './permissionAdapter';
 import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';
 
 const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
-  home: UNSUPPORTED_PERMISSION,
+  home: HOME_PERMISSION,
+  microphone: MICROPHONE_PERMISSION,
   location: adaptExpoPermission(
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,

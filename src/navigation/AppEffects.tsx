@@ -1,3 +1,4 @@
+import { useHomeEffects } from '../hooks/home/useHomeEffects';
 import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
 import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
 import { useSystemEvents } from '../hooks/system/useSystemEvents';
@@ -9,5 +10,6 @@ export function AppEffects(): null {
   useWakeLock('display');
   useIdleTimeout();
   useProfileAutoLock();
+  useHomeEffects();
   return null;
 }

@@ -1,8 +1,10 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useIsCameraAlertOpen } from '../hooks/home/useCameraAlert';
 import { useScreensaverPhase } from '../hooks/screensaver/useScreensaver';
 import { VisibilityScope } from '../hooks/ui/visibility';
+import { CameraOverlay } from '../screens/home/cameras/CameraOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
 
@@ -10,7 +12,8 @@ import { useServices } from '../services/useServices';
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
   const isScreensaverOpen = useScreensaverPhase() !== 'closed';
-  const isCovered = isScreensaverOpen;
+  const isCameraAlertOpen = useIsCameraAlertOpen();
+  const isCovered = isScreensaverOpen || isCameraAlertOpen;
 
   useEffect(() => {
     if (isCovered) Keyboard.dismiss();
@@ -23,7 +26,8 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
       </View>
       {isCovered ? (
         <OverlayWindow>
-          <Screensaver />
+          {isScreensaverOpen && !isCameraAlertOpen ? <Screensaver /> : null}
+          <CameraOverlay />
         </OverlayWindow>
       ) : null}
     </>

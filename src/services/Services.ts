@@ -1,4 +1,5 @@
 import type { AudioSessionManager } from './audio';
+import type { HomeSource } from './home';
 import type { NativeViews } from './nativeViews';
 import type {
   BrowserService,
@@ -23,6 +24,7 @@ export interface Services extends NativeViews {
   crypto: CryptoService;
   dialogs: DialogService;
   haptics: HapticsService;
+  home: HomeSource;
   keepAwake: KeepAwakeService;
   lifecycle: LifecycleSource;
   locale: LocaleSource;

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { savedCitySchema } from '../lib/cities/city';
 import { formDraftSchema } from '../lib/forms/formDraft';
+import { homeSettingsSchema } from '../lib/home/homeSettings';
 import { widgetPlacementSchema } from '../lib/layout/placement';
 import { noteSchema } from '../lib/notes/note';
 import { childLockSchema } from '../lib/pin/pinState';
@@ -25,6 +26,7 @@ function defineStore<Item>(
 export const STORE_DEFINITIONS = {
   childLock: defineStore('childLock', childLockSchema, ({ id }) => id),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
+  homeSettings: defineStore('homeSettings', homeSettingsSchema, ({ id }) => id),
   lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
   notes: defineStore('notes', noteSchema, ({ id }) => id),
   profiles: defineStore('profiles', profileSchema, ({ id }) => id),

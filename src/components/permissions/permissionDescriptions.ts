@@ -17,4 +17,5 @@ export const PERMISSION_DESCRIPTIONS: Record<PermissionName, PermissionDescripti
   reminders: { label: 'Reminders', icon: 'format-list-checks', accentName: 'green' },
   photos: { label: 'Photos', icon: 'image', accentName: AREA_ACCENTS.photos },
   contacts: { label: 'Contacts', icon: 'account-multiple', accentName: 'orange' },
+  microphone: { label: 'Microphone', icon: 'microphone', accentName: AREA_ACCENTS.home },
 };

@@ -1,4 +1,4 @@
 /** Every widget type, in the order of the add sheet. */
-export const WIDGET_TYPES = ['clock', 'weather', 'notes'] as const;
+export const WIDGET_TYPES = ['clock', 'weather', 'notes', 'homeSummary'] as const;
 
 export type WidgetType = (typeof WIDGET_TYPES)[number];

@@ -6,6 +6,7 @@ export const PERMISSION_NAMES = [
   'reminders',
   'photos',
   'contacts',
+  'microphone',
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

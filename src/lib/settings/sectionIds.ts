@@ -4,6 +4,7 @@ export const SETTINGS_SECTION_IDS = [
   'pages',
   'screensaver',
   'night',
+  'cameraAlerts',
   'units',
   'profile',
   'permissions',

@@ -12,6 +12,7 @@ import type { PageId } from '../../lib/pages/pageIds';
 import { formatShortTime } from '../../lib/time/format';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { MissedRingButton } from '../home/cameras/MissedRing';
 import { ProfileSwitcherSheet } from '../profiles/ProfileSwitcherSheet';
 
 function HeaderClock(): ReactNode {
@@ -42,6 +43,7 @@ export function PageAccessories({ pageId }: { pageId: PageId }): ReactNode {
   const hasClock = pageId !== 'today' && (!isPhone || isLandscape);
   return (
     <>
+      <MissedRingButton />
       {hasClock ? <HeaderClock /> : null}
       <AvatarButton />
     </>

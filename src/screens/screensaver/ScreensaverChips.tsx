@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { MissedRingChip } from '../home/cameras/MissedRing';
+
 /** Every area's status chips. Each renders nothing while it has nothing to report. */
 export function ScreensaverChips(): ReactNode {
-  return <></>;
+  return <MissedRingChip />;
 }

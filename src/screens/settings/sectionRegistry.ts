@@ -11,6 +11,7 @@ import { UnitsSection } from './UnitsSection';
 import type { IconName } from '../../components/Icon';
 import type { DiscFill } from '../../components/IconDisc';
 import type { SettingsSectionId } from '../../lib/settings/sectionIds';
+import { CameraAlertsSection } from '../home/CameraAlertsSection';
 
 interface SectionDefinition {
   title: string;
@@ -24,6 +25,7 @@ export const SECTION_REGISTRY: Record<SettingsSectionId, SectionDefinition> = {
   pages: { title: 'Pages', icon: 'view-carousel', fill: 'violet', Section: PagesSection },
   screensaver: { title: 'Screensaver', icon: 'image', fill: 'pink', Section: ScreensaverSection },
   night: { title: 'Night', icon: 'weather-night', fill: 'violet', Section: NightSection },
+  cameraAlerts: { title: 'Camera alerts', icon: 'cctv', fill: 'amber', Section: CameraAlertsSection },
   units: { title: 'Units and cities', icon: 'map-marker', fill: 'green', Section: UnitsSection },
   profile: { title: 'Profile and PIN', icon: 'account-circle', fill: 'orange', Section: ProfileSection },
   permissions: { title: 'Permissions', icon: 'shield-check', fill: 'green', Section: PermissionsSection },

@@ -10,6 +10,7 @@ import type { PageId } from '../../lib/pages/pageIds';
 import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
+import { createHomeSession, type HomeSession } from '../home/homeSession';
 
 export interface Toast {
   message: string;
@@ -26,6 +27,7 @@ export interface OpenSheet {
 /** State that lasts for one run of the app and is never persisted. */
 export interface Session {
   activeProfileId: StoreApi<string>;
+  home: HomeSession;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
   /** Null selects the first enabled page. */
@@ -45,6 +47,7 @@ function getInitialProfileId({ lastActiveProfile, profiles }: Stores): string {
 export function createSession(services: Services, stores: Stores): Session {
   return {
     activeProfileId: createStore(() => getInitialProfileId(stores)),
+    home: createHomeSession(services.home),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
     selectedPageId: createStore<PageId | null>(() => null),
