@@ -6,6 +6,7 @@ import {
   type FakeCalendarSource,
 } from './calendar';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
+import { createFakeHome, type FakeHome } from './home';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { PagingList } from './PagingList';
@@ -43,6 +44,7 @@ export interface FakeServices extends Services {
   audio: FakeAudio;
   calendar: FakeCalendarSource;
   dialogs: FakeDialogs;
+  home: FakeHome;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
   notifications: FakeNotifications;
@@ -66,6 +68,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     crypto: fakeCrypto,
     dialogs: createFakeDialogs(),
     haptics: { playEffect: () => undefined },
+    home: createFakeHome(context),
     keepAwake: createFakeKeepAwake(),
     lifecycle,
     locale: { getLocale: () => options.locale },

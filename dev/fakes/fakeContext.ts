@@ -6,6 +6,8 @@ export const FAULT_TARGETS = [
   'storage',
   'location',
   'notifications',
+  'home',
+  'cameraStream',
   'weather',
   'alerts',
   'airQuality',

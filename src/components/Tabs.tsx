@@ -7,7 +7,7 @@ import { useScreenLayout } from '../theme/useScreenLayout';
 
 export interface Tab<Value> extends Pick<
   ButtonProps,
-  'label' | 'icon' | 'iconTint' | 'aria-label' | 'style'
+  'label' | 'icon' | 'iconTint' | 'variant' | 'aria-label' | 'style'
 > {
   value: Value;
 }
@@ -53,7 +53,7 @@ export function Tabs<Value extends string | number | null>({
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {tabs.map(({ value, iconTint, ...tab }) => {
+      {tabs.map(({ value, iconTint, variant, ...tab }) => {
         const isSelected = value === selectedValue;
         return (
           <Button
@@ -63,7 +63,7 @@ export function Tabs<Value extends string | number | null>({
             aria-selected={isSelected}
             feedback="dim"
             iconTint={isSelected ? undefined : iconTint}
-            variant={isSelected ? 'selected' : 'secondary'}
+            variant={isSelected ? 'selected' : variant}
             onLayout={({ nativeEvent: { layout } }) => {
               layoutsRef.current.set(value, layout);
               if (isSelected) centerTab(stripRef.current, layout, width);

@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
+import { HOME_PERMISSION, MICROPHONE_PERMISSION } from './home/deviceHome';
 import { NOTIFICATION_PERMISSION } from './notifications';
 import {
   adaptExpoPermission,
@@ -15,7 +16,8 @@ import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';
 
 const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
-  home: UNSUPPORTED_PERMISSION,
+  home: HOME_PERMISSION,
+  microphone: MICROPHONE_PERMISSION,
   location: adaptExpoPermission(
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,

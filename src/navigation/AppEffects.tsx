@@ -1,4 +1,5 @@
 import { useClockScheduling } from '../hooks/clock/useClockScheduling';
+import { useHomeEffects } from '../hooks/home/useHomeEffects';
 import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
 import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
 import { useSystemEvents } from '../hooks/system/useSystemEvents';
@@ -11,5 +12,6 @@ export function AppEffects(): null {
   useIdleTimeout();
   useProfileAutoLock();
   useClockScheduling();
+  useHomeEffects();
   return null;
 }

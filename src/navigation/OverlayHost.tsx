@@ -1,33 +1,60 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { RetryBoundary } from '../components/RetryBoundary';
 import { useIsRinging } from '../hooks/clock/useClockAlerts';
+import { useIsCameraAlertOpen } from '../hooks/home/useCameraAlert';
 import { useScreensaverPhase } from '../hooks/screensaver/useScreensaver';
 import { VisibilityScope } from '../hooks/ui/visibility';
 import { RingingOverlay } from '../screens/clock/RingingOverlay';
+import { StopRingingButton } from '../screens/clock/StopRingingButton';
+import { CameraOverlay } from '../screens/home/cameras/CameraOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
+
+/** A layer that throws renders nothing until its retry, so it cannot take the others down. */
+function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
+  return (
+    <RetryBoundary renderFallback={() => null}>
+      <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+        <VisibilityScope isVisible={!isCovered}>{children}</VisibilityScope>
+      </View>
+    </RetryBoundary>
+  );
+}
 
 /** Renders the full-screen overlays above `children`. A later overlay covers an earlier one. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
   const isScreensaverOpen = useScreensaverPhase() !== 'closed';
   const isRinging = useIsRinging();
-  const isCovered = isScreensaverOpen || isRinging;
+  const isCameraOpen = useIsCameraAlertOpen();
+  const hasOverlay = isScreensaverOpen || isRinging || isCameraOpen;
 
   useEffect(() => {
-    if (isCovered) Keyboard.dismiss();
-  }, [isCovered]);
+    if (hasOverlay) Keyboard.dismiss();
+  }, [hasOverlay]);
 
   return (
     <>
-      <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
-        <VisibilityScope isVisible={!isCovered}>{children}</VisibilityScope>
-      </View>
-      {isCovered ? (
+      <Layer isCovered={hasOverlay}>{children}</Layer>
+      {hasOverlay ? (
         <OverlayWindow>
-          {isScreensaverOpen ? <Screensaver /> : null}
-          {isRinging ? <RingingOverlay /> : null}
+          {isScreensaverOpen ? (
+            <Layer isCovered={isRinging || isCameraOpen}>
+              <Screensaver />
+            </Layer>
+          ) : null}
+          {isRinging ? (
+            <Layer isCovered={isCameraOpen}>
+              <RingingOverlay />
+            </Layer>
+          ) : null}
+          {isCameraOpen ? (
+            <Layer isCovered={false}>
+              <CameraOverlay>{isRinging ? <StopRingingButton /> : null}</CameraOverlay>
+            </Layer>
+          ) : null}
         </OverlayWindow>
       ) : null}
     </>

@@ -1,5 +1,6 @@
 import type { AudioSessionManager } from './audio';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
+import type { HomeSource } from './home';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
 import type {
@@ -29,6 +30,7 @@ export interface Services extends NativeViews {
   crypto: CryptoService;
   dialogs: DialogService;
   haptics: HapticsService;
+  home: HomeSource;
   keepAwake: KeepAwakeService;
   lifecycle: LifecycleSource;
   locale: LocaleSource;

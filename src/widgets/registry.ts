@@ -3,6 +3,7 @@ import { calendarWidget } from './calendar/CalendarWidget';
 import { clockWidget } from './clock/ClockWidget';
 import type { WidgetDefinition } from './defineWidget';
 import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
+import { homeSummaryWidget } from './homeSummary/HomeSummaryWidget';
 import { notesWidget } from './notes/NotesWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { airQualityWidget } from './weather/AirQualityWidget';
@@ -23,6 +24,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   notes: notesWidget,
   birthdays: birthdaysWidget,
   leaveTime: leaveTimeWidget,
+  homeSummary: homeSummaryWidget,
 };
 
 export function getSizeLimits(type: WidgetType): SizeLimits {

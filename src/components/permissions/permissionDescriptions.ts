@@ -18,4 +18,5 @@ export const PERMISSION_DESCRIPTIONS: Record<PermissionName, PermissionDescripti
   photos: { label: 'Photos', icon: 'image', accentName: AREA_ACCENTS.photos },
   contacts: { label: 'Contacts', icon: 'account-multiple', accentName: 'orange' },
   notifications: { label: 'Notifications', icon: 'bell', accentName: AREA_ACCENTS.clock },
+  microphone: { label: 'Microphone', icon: 'microphone', accentName: AREA_ACCENTS.home },
 };

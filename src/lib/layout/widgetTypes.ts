@@ -9,6 +9,7 @@ export const WIDGET_TYPES = [
   'birthdays',
   'forecast',
   'airQuality',
+  'homeSummary',
   'leaveTime',
 ] as const;
 

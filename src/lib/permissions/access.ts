@@ -7,6 +7,7 @@ export const PERMISSION_NAMES = [
   'photos',
   'contacts',
   'notifications',
+  'microphone',
 ] as const;
 
 export type PermissionName = (typeof PERMISSION_NAMES)[number];

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Background } from '../../components/Background';
-import { Button } from '../../components/Button';
+import { StopRingingButton } from './StopRingingButton';
 import { Card } from '../../components/Card';
 import { AlertButtons } from '../../components/clock/AlertButtons';
 import { TimeNumerals } from '../../components/clock/TimeNumerals';
@@ -11,8 +11,7 @@ import { Text } from '../../components/Text';
 import { useRingingAlerts } from '../../hooks/clock/useClockAlerts';
 import { useNow } from '../../hooks/time/useNow';
 import type { ClockAlert } from '../../lib/clock/alerts';
-import { useSession, useStores } from '../../store/appState';
-import { dismissAlert } from '../../store/clock/clockActions';
+import { useSession } from '../../store/appState';
 import { AREA_ACCENTS } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -45,19 +44,13 @@ function SingleAlert({ alert }: { alert: ClockAlert }): ReactNode {
 }
 
 function AlertList({ alerts }: { alerts: ClockAlert[] }): ReactNode {
-  const stores = useStores();
   const { isPhone } = useScreenLayout();
   const now = useNow();
   return (
     <>
       <View style={styles.row}>
         <TimeNumerals time={now} size={isPhone ? 52 : 96} />
-        <Button
-          isLarge
-          label="Stop all"
-          variant="selected"
-          onPress={() => alerts.forEach((alert) => dismissAlert(stores, alert))}
-        />
+        <StopRingingButton />
       </View>
       {alerts.map((alert) => (
         <Card key={alert.id} style={styles.card}>

@@ -13,6 +13,7 @@ import type { PageId } from '../../lib/pages/pageIds';
 import { formatShortTime } from '../../lib/time/format';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { MissedRingButton } from '../home/cameras/MissedRing';
 import { ProfileSwitcherSheet } from '../profiles/ProfileSwitcherSheet';
 
 function HeaderClock(): ReactNode {
@@ -44,6 +45,7 @@ export function PageAccessories({ pageId }: { pageId: PageId }): ReactNode {
   return (
     <>
       <HeaderTimerChip />
+      <MissedRingButton />
       {hasClock ? <HeaderClock /> : null}
       <AvatarButton />
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { LeaveTimeChip } from '../../components/calendar/LeaveTimeChip';
 import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
 import { MissedChip, TimerChip } from '../../components/clock/statusChips';
+import { MissedRingChip } from '../home/cameras/MissedRing';
 
 /** Every area's status chips. Each renders nothing while it has nothing to report. */
 export function ScreensaverChips(): ReactNode {
@@ -12,6 +13,7 @@ export function ScreensaverChips(): ReactNode {
       <SevereAlertChip />
       <TimerChip />
       <MissedChip />
+      <MissedRingChip />
     </>
   );
 }

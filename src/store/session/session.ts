@@ -12,6 +12,7 @@ import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
 import type { WeatherSelection } from '../../lib/weather/locations';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
+import { createHomeSession, type HomeSession } from '../home/homeSession';
 
 export interface Toast {
   message: string;
@@ -28,6 +29,7 @@ export interface OpenSheet {
 /** State that lasts for one run of the app and is never persisted. */
 export interface Session {
   activeProfileId: StoreApi<string>;
+  home: HomeSession;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
   selectedClockTabId: StoreApi<ClockTabId>;
@@ -49,6 +51,7 @@ function getInitialProfileId({ lastActiveProfile, profiles }: Stores): string {
 export function createSession(services: Services, stores: Stores): Session {
   return {
     activeProfileId: createStore(() => getInitialProfileId(stores)),
+    home: createHomeSession(services.home),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
     selectedClockTabId: createStore<ClockTabId>(() => 'faces'),
