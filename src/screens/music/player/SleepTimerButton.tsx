@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { FieldGroup } from '../../../components/FieldGroup';
+import { ChoiceRow } from '../../../components/FieldRow';
+import { IconButton } from '../../../components/IconButton';
+import { Sheet } from '../../../components/Sheet';
+import { usePlayerState } from '../../../hooks/music/usePlayer';
+import { useSleepTimer } from '../../../hooks/music/useSleepTimer';
+import { useCloseSheet, useOpenSheet } from '../../../hooks/ui/useSheets';
+import { formatTrackTime } from '../../../lib/music/descriptions';
+import { useSession } from '../../../store/appState';
+import { SLEEP_DURATIONS, type SleepDuration } from '../../../store/session/sleepTimer';
+
+function SleepTimerSheet(): ReactNode {
+  const { startTimer, cancelTimer } = useSession().sleepTimer;
+  const closeSheet = useCloseSheet();
+  const { duration, timeLeft } = useSleepTimer((remainingSec) => `${formatTrackTime(remainingSec)} left`);
+  const hasTrackEnd = usePlayerState((state) => Boolean(state.currentEntry?.durationSec));
+
+  const selectDuration = (selection: SleepDuration | null): void => {
+    if (selection) startTimer(selection);
+    else cancelTimer();
+    closeSheet();
+  };
+
+  return (
+    <Sheet title="Sleep timer">
+      <FieldGroup footer="The music pauses when the time is up.">
+        {SLEEP_DURATIONS.map((option) => (
+          <ChoiceRow
+            key={option}
+            label={option === 'endOfTrack' ? 'End of track' : `${option} minutes`}
+            detail={option === duration && timeLeft ? timeLeft : undefined}
+            isSelected={option === duration}
+            disabled={option === 'endOfTrack' ? !hasTrackEnd : false}
+            onPress={() => selectDuration(option)}
+          />
+        ))}
+      </FieldGroup>
+      {duration ? (
+        <Button label="Cancel timer" variant="destructive" onPress={() => selectDuration(null)} />
+      ) : null}
+    </Sheet>
+  );
+}
+
+export function SleepTimerButton(): ReactNode {
+  const openSheet = useOpenSheet();
+  const { duration, timeLeft } = useSleepTimer((remainingSec) => `${Math.ceil(remainingSec / 60)} min`);
+  const props = { icon: 'power-sleep', onPress: () => openSheet(<SleepTimerSheet />) } as const;
+  const label = timeLeft ?? 'Track';
+  return duration ? (
+    <Button {...props} label={label} aria-label={`Sleep timer, ${label}`} />
+  ) : (
+    <IconButton {...props} label="Sleep timer" />
+  );
+}
