@@ -23,18 +23,21 @@ test('a 20,000-track playlist opens on its first page, and reads the next at the
   expect(listTracks).toHaveBeenLastCalledWith('playlist/0', '100');
 });
 
-test('a tap on a song plays its album from there, and Back returns to the section', async () => {
-  await renderMusicPage();
-  await pressButton('See all, Albums');
-  await pressButton(/^Afterglow/);
+test.each(['Albums', 'See all, Albums'])(
+  'an album under “%s” plays from a tapped song, and Back returns',
+  async (label) => {
+    await renderMusicPage();
+    await pressButton(label);
+    await pressButton(/^Afterglow/);
 
-  await pressButton('Play Northbound');
-  await pressButton('Back');
+    await pressButton('Play Northbound');
+    await pressButton('Back');
 
-  expect(queryNowPlayingText('Northbound')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Up next, Low Cloud')).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^Afterglow/)).toBeOnTheScreen();
-});
+    expect(queryNowPlayingText('Northbound')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Up next, Low Cloud')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Afterglow/)).toBeOnTheScreen();
+  },
+);
 
 test('search groups its results by kind', async () => {
   await renderMusicPage();

@@ -7,6 +7,7 @@ import { OverviewPane } from './OverviewPane';
 import { RequestPlaceholder } from './RequestPlaceholder';
 import { SearchPane } from './SearchPane';
 import { SectionPane } from './SectionPane';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Tabs } from '../../../components/Tabs';
 import { useMusicSubscription } from '../../../hooks/music/useMusicQueries';
@@ -43,6 +44,8 @@ export function MusicBrowser(): ReactNode {
   const [routes, setRoutes] = useState<BrowserRoute[]>([]);
   const columnCount = countFittingItems(width, isPhone && isLandscape ? 104 : 136, TILE_GAP);
   const tileSize = Math.floor(divideLength(width, columnCount, TILE_GAP));
+  // In landscape the albums are scrolled out of view, and nothing else shows that they exist.
+  const hasAlbumsButton = isLandscape && tab === 'library' && routes.length === 0 && subscription.data;
 
   const selectTab = (value: TabValue): void => {
     setTab(value);
@@ -62,6 +65,9 @@ export function MusicBrowser(): ReactNode {
         <View style={styles.fill}>
           <Tabs<TabValue> tabs={TABS} selectedValue={tab} onSelect={selectTab} />
         </View>
+        {hasAlbumsButton ? (
+          <Button label="Albums" icon="album" onPress={() => pushRoute({ sectionId: 'albums' })} />
+        ) : null}
       </View>
       <View style={styles.fill}>
         {subscription.data ? (
