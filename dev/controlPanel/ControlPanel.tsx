@@ -10,6 +10,7 @@ import { useTheme } from '../../src/theme/ThemeProvider';
 import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
 import type { DevSession } from '../devSession';
 import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
+import { MusicControls } from './MusicControls';
 import { ProfileControls } from './ProfileControls';
 import { ServiceControls } from './ServiceControls';
 
@@ -55,6 +56,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
           ))}
         </FieldGroup>
         <ProfileControls services={session.services} />
+        <MusicControls music={session.services.music} />
         <ServiceControls session={session} />
       </ScrollView>
     </View>

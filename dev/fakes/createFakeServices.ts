@@ -7,6 +7,7 @@ import {
 } from './calendar';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
+import { createFakeMusicSource, type FakeMusicSource } from './music';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeReminderSource } from './reminders';
@@ -44,6 +45,7 @@ export interface FakeServices extends Services {
   dialogs: FakeDialogs;
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
+  music: FakeMusicSource;
   ownerAuthentication: FakeOwnerAuthentication;
   permissions: FakePermissions;
 }
@@ -68,6 +70,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     lifecycle,
     locale: { getLocale: () => options.locale },
     location: createFakeLocationSource(context),
+    music: createFakeMusicSource(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
     secureStorage: options.secureStorage,

@@ -10,6 +10,7 @@ export const FAULT_TARGETS = [
   'reminders',
   'contacts',
   'travelTime',
+  'music',
 ] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];

@@ -18,6 +18,7 @@ import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
+import { createMusicSource } from './music/musicSource';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeOverlayWindow } from './NativeOverlayWindow';
 import { NativePagerView } from './NativePagerView';
@@ -46,6 +47,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     lifecycle: deviceLifecycle,
     locale: deviceLocale,
     location: deviceLocation,
+    music: createMusicSource(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
     secureStorage: deviceSecureStorage,

@@ -4,6 +4,7 @@ import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
+import { musicPermission } from './music/musicSource';
 import {
   adaptExpoPermission,
   createFixedPermission,
@@ -19,7 +20,7 @@ const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,
   ),
-  music: UNSUPPORTED_PERMISSION,
+  music: musicPermission,
   calendar: adaptExpoPermission(Calendar.getCalendarPermissions, Calendar.requestCalendarPermissions),
   // On Android the app stores the lists itself.
   reminders:

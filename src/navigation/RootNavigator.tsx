@@ -7,6 +7,7 @@ import { useActiveProfileId } from '../hooks/profiles/useActiveProfile';
 import { useIsOnboarded } from '../hooks/profiles/useOnboarding';
 import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
+import { NowPlayingScreen } from '../screens/music/NowPlayingScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
 import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
@@ -33,6 +34,11 @@ export function RootNavigator(): ReactNode {
             options={{ animation: 'fade', gestureEnabled: false }}
           />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+          <Stack.Screen
+            name="NowPlaying"
+            component={NowPlayingScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>

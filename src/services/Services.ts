@@ -1,5 +1,6 @@
 import type { AudioSessionManager } from './audio';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
+import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type {
   BrowserService,
@@ -32,6 +33,7 @@ export interface Services extends NativeViews {
   lifecycle: LifecycleSource;
   locale: LocaleSource;
   location: LocationSource;
+  music: MusicSource;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
   secureStorage: KeyValueStorage;

@@ -3,6 +3,7 @@ import { calendarWidget } from './calendar/CalendarWidget';
 import { clockWidget } from './clock/ClockWidget';
 import type { WidgetDefinition } from './defineWidget';
 import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
+import { musicWidget } from './music/MusicWidget';
 import { notesWidget } from './notes/NotesWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { weatherWidget } from './weather/WeatherWidget';
@@ -14,6 +15,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   weather: weatherWidget,
   calendar: calendarWidget,
   reminders: remindersWidget,
+  music: musicWidget,
   notes: notesWidget,
   birthdays: birthdaysWidget,
   leaveTime: leaveTimeWidget,

@@ -30,4 +30,10 @@ export const DATA_RECIPIENTS: DataRecipient[] = [
       'The address of your next event, and on an iPad or iPhone your position, to work out when to leave. Only if you allow both calendar and location.',
     hosts: [],
   },
+  {
+    name: 'Apple Music',
+    disclosure:
+      'What you browse, search for and play, under the Apple Account on this device. Only if you allow music.',
+    hosts: [],
+  },
 ];

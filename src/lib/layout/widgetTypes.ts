@@ -4,6 +4,7 @@ export const WIDGET_TYPES = [
   'weather',
   'calendar',
   'reminders',
+  'music',
   'notes',
   'birthdays',
   'leaveTime',

@@ -6,6 +6,7 @@ import type { PageId } from '../../lib/pages/pageIds';
 import { AREA_ACCENTS } from '../../theme/palettes';
 import { CalendarPage } from '../calendar/CalendarPage';
 import { HomePage } from '../home/HomePage';
+import { MusicPage } from '../music/MusicPage';
 import { TodayPage } from '../today/TodayPage';
 
 interface PageDefinition {
@@ -22,6 +23,7 @@ interface PageDefinition {
 export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+  music: { title: 'Music', icon: 'music-note', accentName: AREA_ACCENTS.music, Page: MusicPage },
   calendar: {
     title: 'Calendar',
     icon: 'calendar-blank',

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { ScreensaverChips } from './ScreensaverChips';
 import { DigitalClock } from '../../components/clock/DigitalClock';
 import { useScreensaverPhase } from '../../hooks/screensaver/useScreensaver';
 import { useNow } from '../../hooks/time/useNow';
@@ -11,7 +12,6 @@ import { WAKE_GUARD_MS } from '../../store/session/idleMonitor';
 import { BLACK } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { ScreensaverChips } from './ScreensaverChips';
 
 function DriftingClock(): ReactNode {
   const { safeSize, safePadding } = useScreenLayout();
@@ -19,7 +19,9 @@ function DriftingClock(): ReactNode {
   const size = { width, height: width * 0.55 };
   const { x, y } = getDriftPosition(useNow(), size, safeSize);
   return (
-    <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
+    <View
+      style={[styles.clock, { width, left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}
+    >
       <DigitalClock size={size} hasDate />
       <ScreensaverChips />
     </View>

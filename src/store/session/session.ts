@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import { createIdleMonitor, type IdleMonitor } from './idleMonitor';
+import { createSleepTimer, type SleepTimer } from './sleepTimer';
 import type { Stores } from '../stores';
 import { createSystemUiTracker, type SystemUiTracker } from './systemUiTracker';
 import { createTicker, type Ticker } from './ticker';
@@ -31,6 +32,7 @@ export interface Session {
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
   sheets: StoreApi<readonly OpenSheet[]>;
+  sleepTimer: SleepTimer;
   systemUi: SystemUiTracker;
   ticker: Ticker;
   toast: StoreApi<Toast | null>;
@@ -49,6 +51,7 @@ export function createSession(services: Services, stores: Stores): Session {
     locale: createStore(services.locale.getLocale),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
+    sleepTimer: createSleepTimer(services.music.player, services.lifecycle),
     systemUi: createSystemUiTracker(),
     ticker: createTicker(),
     toast: createStore<Toast | null>(() => null),
