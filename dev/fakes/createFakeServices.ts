@@ -9,6 +9,7 @@ import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeC
 import { createFakeHome, type FakeHome } from './home';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
+import { createFakeMusicSource, type FakeMusicSource } from './music';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeReminderSource } from './reminders';
@@ -48,6 +49,7 @@ export interface FakeServices extends Services {
   keepAwake: FakeKeepAwake;
   lifecycle: FakeLifecycle;
   notifications: FakeNotifications;
+  music: FakeMusicSource;
   ownerAuthentication: FakeOwnerAuthentication;
   permissions: FakePermissions;
 }
@@ -74,6 +76,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     locale: { getLocale: () => options.locale },
     location: createFakeLocationSource(context),
     notifications: createFakeNotifications(context),
+    music: createFakeMusicSource(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
     secureStorage: options.secureStorage,

@@ -15,6 +15,7 @@ export const FAULT_TARGETS = [
   'reminders',
   'contacts',
   'travelTime',
+  'music',
 ] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];

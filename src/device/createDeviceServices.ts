@@ -19,6 +19,7 @@ import { deviceKeepAwake } from './keepAwake';
 import { deviceLifecycle } from './lifecycle';
 import { deviceLocale } from './locale';
 import { deviceLocation } from './location';
+import { createMusicSource } from './music/musicSource';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { NativeOverlayWindow } from './NativeOverlayWindow';
 import { NativePagerView } from './NativePagerView';
@@ -50,6 +51,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     locale: deviceLocale,
     location: deviceLocation,
     notifications: createNotificationService(),
+    music: createMusicSource(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
     secureStorage: deviceSecureStorage,

@@ -6,12 +6,8 @@ import { Linking, Platform } from 'react-native';
 
 import { HOME_PERMISSION, MICROPHONE_PERMISSION } from './home/deviceHome';
 import { NOTIFICATION_PERMISSION } from './notifications';
-import {
-  adaptExpoPermission,
-  createFixedPermission,
-  UNSUPPORTED_PERMISSION,
-  type PermissionAdapter,
-} from './permissionAdapter';
+import { musicPermission } from './music/musicSource';
+import { adaptExpoPermission, createFixedPermission, type PermissionAdapter } from './permissionAdapter';
 import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';
 
@@ -22,7 +18,7 @@ const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,
   ),
-  music: UNSUPPORTED_PERMISSION,
+  music: musicPermission,
   calendar: adaptExpoPermission(Calendar.getCalendarPermissions, Calendar.requestCalendarPermissions),
   // On Android the app stores the lists itself.
   reminders:

@@ -1,6 +1,7 @@
 import type { AudioSessionManager } from './audio';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { HomeSource } from './home';
+import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
 import type {
@@ -36,6 +37,7 @@ export interface Services extends NativeViews {
   locale: LocaleSource;
   location: LocationSource;
   notifications: NotificationService;
+  music: MusicSource;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
   secureStorage: KeyValueStorage;

@@ -4,6 +4,7 @@ import { clockWidget } from './clock/ClockWidget';
 import type { WidgetDefinition } from './defineWidget';
 import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
 import { homeSummaryWidget } from './homeSummary/HomeSummaryWidget';
+import { musicWidget } from './music/MusicWidget';
 import { notesWidget } from './notes/NotesWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { airQualityWidget } from './weather/AirQualityWidget';
@@ -21,6 +22,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   forecast: forecastWidget,
   airQuality: airQualityWidget,
   timers: timersWidget,
+  music: musicWidget,
   notes: notesWidget,
   birthdays: birthdaysWidget,
   leaveTime: leaveTimeWidget,

@@ -5,6 +5,7 @@ export const WIDGET_TYPES = [
   'calendar',
   'reminders',
   'timers',
+  'music',
   'notes',
   'birthdays',
   'forecast',

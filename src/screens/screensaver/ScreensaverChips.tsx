@@ -4,6 +4,7 @@ import { LeaveTimeChip } from '../../components/calendar/LeaveTimeChip';
 import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
 import { MissedChip, TimerChip } from '../../components/clock/statusChips';
 import { MissedRingChip } from '../home/cameras/MissedRing';
+import { NowPlayingChip } from '../../components/music/NowPlayingChip';
 
 /** Every area's status chips. Each renders nothing while it has nothing to report. */
 export function ScreensaverChips(): ReactNode {
@@ -14,6 +15,7 @@ export function ScreensaverChips(): ReactNode {
       <TimerChip />
       <MissedChip />
       <MissedRingChip />
+      <NowPlayingChip />
     </>
   );
 }
