@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { RecipeTile } from './RecipeTile';
+import { Text } from '../../components/Text';
+import { splitIntoChunks } from '../../lib/lists';
+import type { RecipeListing } from '../../lib/recipes/recipe';
+import { SPACING } from '../../theme/tokens';
+import { useScreenLayout } from '../../theme/useScreenLayout';
+
+const MIN_CARD_WIDTH = 210;
+const MIN_ROW_WIDTH = 320;
+
+interface RecipeGridProps {
+  /** A section without listings is omitted. */
+  sections: { title?: string; listings: readonly RecipeListing[] }[];
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  /** Fills the remaining height if there are no listings. */
+  emptyState?: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+export function RecipeGrid({
+  sections,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: RecipeGridProps): ReactNode {
+  const { isPhone, pageSize, gap } = useScreenLayout();
+  const columnCount = Math.max(1, Math.floor(pageSize.width / (isPhone ? MIN_ROW_WIDTH : MIN_CARD_WIDTH)));
+  const tileWidth = (pageSize.width - gap * (columnCount - 1)) / columnCount;
+  const rows = sections.flatMap(({ title, listings }) => [
+    ...(title && listings.length > 0 ? [title] : []),
+    ...splitIntoChunks(listings, columnCount),
+  ]);
+  return (
+    <FlatList
+      testID="recipe-grid"
+      data={rows}
+      initialNumToRender={isPhone ? 8 : 4}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { gap }]}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={0.5}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Text role="heading" variant="heading" style={styles.title}>
+            {item}
+          </Text>
+        ) : (
+          <View style={[styles.row, { gap }]}>
+            {item.map((listing) => (
+              <RecipeTile key={listing.id} listing={listing} width={tileWidth} />
+            ))}
+          </View>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  title: { marginTop: SPACING.xs },
+  row: { flexDirection: 'row' },
+});
