@@ -1,8 +1,11 @@
 import { assembleSteps } from './assembleSteps';
-import { convertToPlainText, hasWords, MAX_DOCUMENT_LENGTH } from './plainText';
+import { convertToPlainText, hasWords } from './plainText';
 import { renderLinks, renderTemplates } from './wikiMarkup';
 import { convertTablesToLists } from './wikiTables';
 import type { Ingredient, RecipeContent } from '../../lib/recipes/recipe';
+
+/** A longer page is not treated as a recipe, which bounds parsing time. */
+const MAX_DOCUMENT_LENGTH = 100_000;
 
 const SECTION_NAMES = ['other', 'ingredients', 'steps'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];
@@ -24,7 +27,7 @@ function groupLinesBySection(text: string): Record<SectionName, WikiLine[]> {
   const sections: Record<SectionName, WikiLine[]> = { other: [], ingredients: [], steps: [] };
   let section: { name: SectionName; level: number } = { name: 'other', level: 0 };
   let parent = section;
-  for (const line of text.split('\n')) {
+  for (const line of text.split(/\n+/)) {
     const marker = /^(?:=+|[*#:;]*)/.exec(line.trim())?.[0] ?? '';
     const content = convertToPlainText(
       line

@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
-import { convertToPlainText, MAX_DOCUMENT_LENGTH } from './plainText';
+import { convertToPlainText } from './plainText';
 import { splitInstructions } from './splitInstructions';
 import type { RecipeContent } from '../../lib/recipes/recipe';
 
 const INGREDIENT_SLOT_COUNT = 20;
+/** A longer field is treated as missing, which bounds parsing time. */
+const MAX_FIELD_LENGTH = 30_000;
 const TRAILING_MEASURE = /^(?:to|for|as) /i;
 
-const mealFieldsSchema = z.record(z.string(), z.string().max(MAX_DOCUMENT_LENGTH).catch(''));
+const mealFieldsSchema = z.record(z.string(), z.string().max(MAX_FIELD_LENGTH).catch(''));
 
 /** Parses one element of TheMealDB's `meals`. Returns null unless it has ingredients and steps. */
 export function parseMealDbRecipe(raw: unknown): RecipeContent | null {

@@ -2,9 +2,6 @@ import { decode } from 'html-entities';
 
 import { normalizeText } from '../../lib/text';
 
-/** A longer document is not treated as a recipe, which bounds parsing time. */
-export const MAX_DOCUMENT_LENGTH = 100_000;
-
 /** Removes HTML tags, entities, invisible characters and checkbox glyphs from one line. */
 export function convertToPlainText(line: string): string {
   return normalizeText(

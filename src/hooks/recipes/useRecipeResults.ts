@@ -2,6 +2,7 @@ import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from
 
 import type { RecipeListing, RecipeProviderId } from '../../lib/recipes/recipe';
 import type { RecipeSearch } from '../../lib/recipes/search';
+import { HOUR_MS } from '../../lib/time/durations';
 import type { RecipeResultPage } from '../../services/recipes';
 import { useServices } from '../../services/useServices';
 import { useIsOnline } from '../system/useIsOnline';
@@ -33,6 +34,8 @@ function useProviderResults(
     enabled: isOnline && recipes.providerIds.includes(providerId),
     subscribed: useIsVisible(),
     staleTime: Infinity,
+    // The page is unsubscribed while a recipe covers it, and must keep its results and scroll position.
+    gcTime: HOUR_MS,
   });
 }
 

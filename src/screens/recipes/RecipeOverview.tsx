@@ -16,7 +16,7 @@ import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }): ReactNode {
-  const { isPhone } = useScreenLayout();
+  const { isPhone, safeSize } = useScreenLayout();
   const { title, servings, totalTime, steps } = recipe;
   const facts = [
     servings && `Serves ${servings}${scale === 1 ? '' : ` at ${formatScale(1)}`}`,
@@ -25,7 +25,11 @@ function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }):
   ];
   return (
     <Card style={[styles.summary, isPhone ? null : styles.row]}>
-      <RecipePhoto listing={recipe} height={isPhone ? 210 : 240} style={isPhone ? null : styles.photo} />
+      <RecipePhoto
+        listing={recipe}
+        height={isPhone ? safeSize.height / 4 : 240}
+        style={isPhone ? null : styles.photo}
+      />
       <View style={styles.facts}>
         <Text variant="label" color="accent">
           {getAttribution(recipe.id).sourceName}
