@@ -2,7 +2,14 @@ import type { StoreApi } from 'zustand';
 
 import type { FakeServices } from './fakes/createFakeServices';
 import { createHttpClient } from '../src/api/httpClient';
+import { createRecipeSource, RECIPE_ENDPOINTS } from '../src/api/recipes/createRecipeSource';
 import { createWeatherSource } from '../src/api/weather/createWeatherSource';
+
+/** TheMealDB's public test key, which is for development only and requires version 1 of the API. */
+const RECIPE_SETTINGS = {
+  mealDbKey: '1',
+  recipeEndpoints: { ...RECIPE_ENDPOINTS, mealDb: 'https://www.themealdb.com/api/json/v1' },
+};
 
 /** Returns `fakes` with HTTP sources that call the real providers while `usesLiveProviders` is true. */
 export function addLiveProviders(fakes: FakeServices, usesLiveProviders: StoreApi<boolean>): FakeServices {
@@ -17,6 +24,7 @@ export function addLiveProviders(fakes: FakeServices, usesLiveProviders: StoreAp
 
   return {
     ...fakes,
+    recipes: createSwitchedSource(fakes.recipes, createRecipeSource(http, RECIPE_SETTINGS)),
     weather: createSwitchedSource(fakes.weather, createWeatherSource(http)),
   };
 }

@@ -10,6 +10,7 @@ import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeRecipeSource } from './recipes';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
@@ -73,6 +74,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     notifications: createFakeNotifications(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
+    recipes: createFakeRecipeSource(context),
     secureStorage: options.secureStorage,
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),

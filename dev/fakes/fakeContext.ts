@@ -13,6 +13,8 @@ export const FAULT_TARGETS = [
   'reminders',
   'contacts',
   'travelTime',
+  'cookbook',
+  'mealDb',
 ] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];

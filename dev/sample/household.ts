@@ -4,6 +4,7 @@ import { buildSampleAlarms } from './alarms';
 import { BRISTOL, LISBON, TOKYO } from './cities';
 import { buildSampleNotes } from './notes';
 import { buildSampleProfiles } from './profiles';
+import { buildSampleRecipes } from './recipes';
 import { buildSampleCacheEntry } from './weather';
 import type { WidgetPlacement } from '../../src/lib/layout/placement';
 import { SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
@@ -22,11 +23,14 @@ export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): 
   const profileId = SHARED_PROFILE_ID;
   const cities = [BRISTOL, LISBON, TOKYO];
   const profiles = buildSampleProfiles(now, householdSize);
+  const recipes = buildSampleRecipes();
   const fetchedAt = subMinutes(now, 10);
   return {
     alarms: buildSampleAlarms(now),
     notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
     profiles,
+    recipeCache: recipes,
+    favouriteRecipes: recipes.slice(0, 3).map(({ id }) => ({ profileId, recipeId: id })),
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
     weatherCache: cities.map((city) => buildSampleCacheEntry(city, fetchedAt)),
     widgets: profiles.flatMap(({ id }) =>

@@ -1,10 +1,11 @@
 import appConfig from '../../app.json';
+import { RECIPE_ENDPOINTS, type RecipeSettings } from '../api/recipes/createRecipeSource';
 import { WEATHER_ENDPOINTS, type WeatherEndpoints } from '../api/weather/createWeatherSource';
 
 // Expo inlines EXPO_PUBLIC_ variables when it bundles.
 declare const process: { env: Record<string, string | undefined> };
 
-export interface BuildSettings {
+export interface BuildSettings extends RecipeSettings {
   userAgent: string;
   weatherEndpoints: WeatherEndpoints;
 }
@@ -14,5 +15,7 @@ const contactUrl = process.env.EXPO_PUBLIC_CONTACT_URL;
 
 export const BUILD_SETTINGS: BuildSettings = {
   userAgent: contactUrl ? `${product} (${contactUrl})` : product,
+  mealDbKey: process.env.EXPO_PUBLIC_MEALDB_KEY,
+  recipeEndpoints: RECIPE_ENDPOINTS,
   weatherEndpoints: WEATHER_ENDPOINTS,
 };

@@ -26,6 +26,7 @@ import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
 import { deviceSecureStorage } from './secureStorage';
 import { createHttpClient } from '../api/httpClient';
+import { createRecipeSource } from '../api/recipes/createRecipeSource';
 import { createWeatherSource } from '../api/weather/createWeatherSource';
 import type { Services } from '../services/Services';
 
@@ -50,6 +51,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     notifications: createNotificationService(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
+    recipes: createRecipeSource(http, settings),
     secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
     weather: createWeatherSource(http, settings.weatherEndpoints),

@@ -10,6 +10,8 @@ import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
 import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
+import { CookingModeScreen } from '../screens/recipes/CookingModeScreen';
+import { RecipeOverviewScreen } from '../screens/recipes/RecipeOverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -34,6 +36,12 @@ export function RootNavigator(): ReactNode {
           />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+          <Stack.Screen name="RecipeOverview" component={RecipeOverviewScreen} />
+          <Stack.Screen
+            name="CookingMode"
+            component={CookingModeScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       ) : (

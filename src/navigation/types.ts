@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { CalendarEvent } from '../lib/calendar/event';
+import type { Recipe, RecipeListing } from '../lib/recipes/recipe';
 import type { SettingsSectionId } from '../lib/settings/sectionIds';
 import type { CalendarDate } from '../lib/time/calendarDate';
 
@@ -10,6 +11,8 @@ export type RootStackParamList = {
   LayoutEditor: { opensAddSheet: boolean } | undefined;
   EventEditor: { day: CalendarDate; event?: CalendarEvent };
   ProfileForm: { profileId: string } | undefined;
+  RecipeOverview: { listing: RecipeListing };
+  CookingMode: { recipe: Recipe };
   Settings: { sectionId: SettingsSectionId } | undefined;
 };
 

@@ -2,6 +2,7 @@ import type { AudioSessionManager } from './audio';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
+import type { RecipeSource } from './recipes';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -36,6 +37,7 @@ export interface Services extends NativeViews {
   notifications: NotificationService;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
+  recipes: RecipeSource;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
   weather: WeatherSource;

@@ -16,6 +16,9 @@ import type { WriteQueue } from './persistence/writeQueue';
 import { storedAlarmSchema } from '../lib/clock/alarm';
 import { stopwatchSchema } from '../lib/clock/stopwatch';
 import { timerSchema } from '../lib/clock/timer';
+import { cookingPositionSchema } from '../lib/recipes/cooking';
+import { recipeSchema } from '../lib/recipes/recipe';
+import { favouriteRecipeSchema, getProfileRecipeKey } from '../lib/recipes/recipeCache';
 
 export function defineStore<Item>(
   name: string,
@@ -34,10 +37,13 @@ export const STORE_DEFINITIONS = {
   ),
   alarms: defineStore('alarms', storedAlarmSchema, ({ id }) => id),
   childLock: defineStore('childLock', childLockSchema, ({ id }) => id),
+  cookingPositions: defineStore('cookingPositions', cookingPositionSchema, getProfileRecipeKey),
+  favouriteRecipes: defineStore('favouriteRecipes', favouriteRecipeSchema, getProfileRecipeKey),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
   lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
   notes: defineStore('notes', noteSchema, ({ id }) => id),
   profiles: defineStore('profiles', profileSchema, ({ id }) => id),
+  recipeCache: defineStore('recipeCache', recipeSchema, ({ id }) => id),
   savedCities: defineStore('savedCities', savedCitySchema, ({ id }) => id),
   screenSettings: defineStore('screenSettings', screenSettingsSchema, ({ profileId }) => profileId),
   stopwatch: defineStore('stopwatch', stopwatchSchema, () => 'stopwatch'),

@@ -5,13 +5,13 @@ import { useCloseSheet } from '../../hooks/ui/useSheets';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 import { Sheet } from '../Sheet';
 
-export function NewTimerSheet(): ReactNode {
+export function NewTimerSheet({ initialLabel }: { initialLabel?: string }): ReactNode {
   const { isPhone, isLandscape } = useScreenLayout();
   const closeSheet = useCloseSheet();
   const isWide = isPhone && isLandscape;
   return (
     <Sheet title="New timer" isWide={isWide}>
-      <TimerForm isWide={isWide} onStarted={closeSheet} />
+      <TimerForm initialLabel={initialLabel} isWide={isWide} onStarted={closeSheet} />
     </Sheet>
   );
 }

@@ -20,18 +20,21 @@ const draftSchema = z.object({ label: z.string() });
 interface TimerFormProps {
   /** Puts the wheels beside the other controls. */
   isWide?: boolean;
+  initialLabel?: string;
   onStarted?: () => void;
 }
 
 /** A preset starts a timer at once; Start uses the wheels. Both take the label. */
-export function TimerForm({ isWide = false, onStarted }: TimerFormProps): ReactNode {
+export function TimerForm({ isWide = false, initialLabel = '', onStarted }: TimerFormProps): ReactNode {
   const { colors } = useTheme();
   const startTimer = useStartTimer();
   const showToast = useShowToast();
   const [hours, setHours] = useState(0);
   const [minutes, setMinutes] = useState(10);
   const [seconds, setSeconds] = useState(0);
-  const { fields, updateFields, clearDraft } = useFormDraft('timer/new', draftSchema, { label: '' });
+  const { fields, updateFields, clearDraft } = useFormDraft(`timer/new${initialLabel}`, draftSchema, {
+    label: initialLabel,
+  });
 
   const submitTimer = (durationSec: number): void => {
     const { error } = startTimer(durationSec, fields.label);

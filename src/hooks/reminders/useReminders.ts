@@ -10,6 +10,7 @@ import { useShowToast } from '../ui/useShowToast';
 
 const QUERY_KEY_ROOT = 'reminders';
 const ITEMS_QUERY_KEY = [QUERY_KEY_ROOT, 'items'];
+export const REMINDER_MUTATION_FILTER = { mutationKey: [QUERY_KEY_ROOT] };
 
 export function useReminderLists(): PolledResult<Collection[]> {
   const { reminders } = useServices();
@@ -38,6 +39,7 @@ export function useReminderMutation<Result = unknown>(): UseMutationResult<
   const { reminders } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
+    ...REMINDER_MUTATION_FILTER,
     mutationFn: (applyChange) => applyChange(reminders),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_KEY_ROOT] }),
   });

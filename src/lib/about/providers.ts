@@ -10,6 +10,11 @@ export const DATA_CREDITS: DataCredit[] = [
   { label: 'Canadian alerts by Environment and Climate Change Canada', url: 'https://weather.gc.ca/' },
   { label: 'German alerts by Deutscher Wetterdienst, through Bright Sky', url: 'https://brightsky.dev/' },
   { label: 'Places by GeoNames (CC BY 4.0)', url: 'https://www.geonames.org/' },
+  {
+    label: 'Recipes from the Wikibooks Cookbook (CC BY-SA 4.0)',
+    url: 'https://en.wikibooks.org/wiki/Cookbook',
+  },
+  { label: 'Recipes and photos from TheMealDB', url: 'https://www.themealdb.com/' },
 ];
 
 export interface DataRecipient {
@@ -33,6 +38,11 @@ export const DATA_RECIPIENTS: DataRecipient[] = [
     disclosure:
       'To check for alerts, the position of a place in or near the US, Canada or Germany, rounded to about 1 km.',
     hosts: ['api.weather.gov', 'api.weather.gc.ca', 'api.brightsky.dev'],
+  },
+  {
+    name: 'Wikibooks and TheMealDB',
+    disclosure: 'The words and categories you search recipes for, and which recipes and photos to load.',
+    hosts: ['en.wikibooks.org', 'upload.wikimedia.org', 'thumb.wikimedia.org', 'www.themealdb.com'],
   },
   {
     name: 'Your device’s maps service',

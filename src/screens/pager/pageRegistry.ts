@@ -7,6 +7,7 @@ import { AREA_ACCENTS } from '../../theme/palettes';
 import { CalendarPage } from '../calendar/CalendarPage';
 import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
+import { RecipesPage } from '../recipes/RecipesPage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
 
@@ -37,5 +38,6 @@ export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
     isDark: true,
     Page: WeatherPage,
   },
+  recipes: { title: 'Recipes', icon: 'chef-hat', accentName: AREA_ACCENTS.recipes, Page: RecipesPage },
   clock: { title: 'Clock', icon: 'clock-outline', accentName: AREA_ACCENTS.clock, Page: ClockPage },
 };

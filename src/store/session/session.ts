@@ -9,6 +9,7 @@ import type { AccentName } from '../../lib/appearance/appearance';
 import type { ClockTabId } from '../../lib/clock/identifiers';
 import type { PageId } from '../../lib/pages/pageIds';
 import { SHARED_PROFILE_ID } from '../../lib/profiles/profile';
+import type { ProfileRecipeSearch } from '../../lib/recipes/search';
 import type { WeatherSelection } from '../../lib/weather/locations';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
@@ -30,6 +31,7 @@ export interface Session {
   activeProfileId: StoreApi<string>;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
+  recipeSearch: StoreApi<ProfileRecipeSearch | null>;
   selectedClockTabId: StoreApi<ClockTabId>;
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
@@ -51,6 +53,7 @@ export function createSession(services: Services, stores: Stores): Session {
     activeProfileId: createStore(() => getInitialProfileId(stores)),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
+    recipeSearch: createStore<ProfileRecipeSearch | null>(() => null),
     selectedClockTabId: createStore<ClockTabId>(() => 'faces'),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
