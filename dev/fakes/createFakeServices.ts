@@ -12,6 +12,7 @@ import { createFakeNotifications, type FakeNotifications } from './notifications
 import { createFakeMusicSource, type FakeMusicSource } from './music';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakeRecipeSource } from './recipes';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
@@ -79,6 +80,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     music: createFakeMusicSource(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
+    recipes: createFakeRecipeSource(context),
     secureStorage: options.secureStorage,
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),

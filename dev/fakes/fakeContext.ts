@@ -16,6 +16,8 @@ export const FAULT_TARGETS = [
   'contacts',
   'travelTime',
   'music',
+  'cookbook',
+  'mealDb',
 ] as const;
 
 export type FaultTarget = (typeof FAULT_TARGETS)[number];

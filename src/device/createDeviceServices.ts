@@ -28,6 +28,7 @@ import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
 import { deviceSecureStorage } from './secureStorage';
 import { createHttpClient } from '../api/httpClient';
+import { createRecipeSource } from '../api/recipes/createRecipeSource';
 import { createWeatherSource } from '../api/weather/createWeatherSource';
 import type { Services } from '../services/Services';
 
@@ -54,6 +55,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     music: createMusicSource(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
+    recipes: createRecipeSource(http, settings),
     secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
     weather: createWeatherSource(http, settings.weatherEndpoints),

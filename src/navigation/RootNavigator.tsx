@@ -11,6 +11,8 @@ import { NowPlayingScreen } from '../screens/music/NowPlayingScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
 import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
+import { CookingModeScreen } from '../screens/recipes/CookingModeScreen';
+import { RecipeOverviewScreen } from '../screens/recipes/RecipeOverviewScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -40,6 +42,12 @@ export function RootNavigator(): ReactNode {
             options={{ animation: 'slide_from_bottom' }}
           />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
+          <Stack.Screen name="RecipeOverview" component={RecipeOverviewScreen} />
+          <Stack.Screen
+            name="CookingMode"
+            component={CookingModeScreen}
+            options={{ gestureEnabled: false }}
+          />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>
       ) : (

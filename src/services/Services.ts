@@ -4,6 +4,7 @@ import type { HomeSource } from './home';
 import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
+import type { RecipeSource } from './recipes';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -40,6 +41,7 @@ export interface Services extends NativeViews {
   music: MusicSource;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
+  recipes: RecipeSource;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
   weather: WeatherSource;

@@ -8,6 +8,7 @@ import { CalendarPage } from '../calendar/CalendarPage';
 import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
 import { MusicPage } from '../music/MusicPage';
+import { RecipesPage } from '../recipes/RecipesPage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
 
@@ -39,5 +40,6 @@ export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
     isDark: true,
     Page: WeatherPage,
   },
+  recipes: { title: 'Recipes', icon: 'chef-hat', accentName: AREA_ACCENTS.recipes, Page: RecipesPage },
   clock: { title: 'Clock', icon: 'clock-outline', accentName: AREA_ACCENTS.clock, Page: ClockPage },
 };
