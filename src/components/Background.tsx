@@ -3,12 +3,18 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
+import { PhotoBackground } from './photos/PhotoBackground';
 import { GLOW_OPACITY } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
 
+interface BackgroundProps {
+  /** Omits the photo theme's photo. */
+  isPlain?: boolean;
+}
+
 /** The theme's page background. Dark themes have a glow of the area's accent at top left. */
-export function Background(): ReactNode {
-  const { gradient, colors, scheme } = useTheme();
+export function Background({ isPlain = false }: BackgroundProps): ReactNode {
+  const { gradient, colors, scheme, background } = useTheme();
   const glowId = useId();
   return (
     <LinearGradient colors={gradient} style={styles.background}>
@@ -23,6 +29,7 @@ export function Background(): ReactNode {
           <Rect width="100%" height="100%" fill={`url(#${glowId})`} />
         </Svg>
       ) : null}
+      {background === 'photo' && !isPlain ? <PhotoBackground /> : null}
     </LinearGradient>
   );
 }

@@ -11,7 +11,10 @@ import { findLength } from '../lib/photos/findLength';
 import { ALL_PHOTOS_ALBUM, FAVOURITES_ALBUM, type Photo } from '../lib/photos/photo';
 import type { PhotoSource } from '../services/photos';
 
-function createQuery(albumId: string): Query {
+/** The builder methods return the native base class of `Query`. */
+type NativeQuery = ReturnType<Query['eq']>;
+
+function createQuery(albumId: string): NativeQuery {
   const query = new Query().eq(AssetField.MEDIA_TYPE, MediaType.IMAGE);
   if (albumId === ALL_PHOTOS_ALBUM.id) return query;
   return albumId === FAVOURITES_ALBUM.id
@@ -19,7 +22,7 @@ function createQuery(albumId: string): Query {
     : query.album(new Album(albumId));
 }
 
-async function readPhoto(query: Query, index: number): Promise<Photo | null> {
+async function readPhoto(query: NativeQuery, index: number): Promise<Photo | null> {
   const [asset] = await query.offset(index).limit(1).exeForMetadata();
   if (!asset) return null;
   // expo-image loads an asset identifier at the view's size, whereas `getUri` downloads the iCloud original.

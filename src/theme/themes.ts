@@ -1,5 +1,19 @@
-import { ACCENT_COLORS, SCHEME_COLORS, type ColorScheme, type SchemeColors } from './palettes';
+import { colord } from 'colord';
+
+import {
+  ACCENT_COLORS,
+  applyOpacity,
+  BLACK,
+  SCHEME_COLORS,
+  type ColorScheme,
+  type SchemeColors,
+} from './palettes';
 import type { AccentName, Appearance, ThemeId } from '../lib/appearance/appearance';
+
+/** Black at this opacity gives the text colour 4.5:1 over a white photo. */
+export const CAPTION_SCRIM_OPACITY = 0.57;
+/** Gives every text colour of the photo theme 4.5:1 over a white photo. */
+export const BACKGROUND_SCRIM_COLOR = applyOpacity(BLACK, 0.75);
 
 interface ThemeDefinition {
   name: string;
@@ -67,11 +81,31 @@ export interface Theme extends Omit<ThemeDefinition, 'surface'> {
   accents: Record<AccentName, string>;
 }
 
+function lightenColors<Name extends string>(colors: Record<Name, string>): Record<Name, string> {
+  const entries = Object.entries<string>(colors).map(([name, color]) => [
+    name,
+    colord(color).lighten(0.12).toHex(),
+  ]);
+  return Object.fromEntries(entries) as Record<Name, string>;
+}
+
+/** Paler text colours let the photo theme use a thinner scrim. */
+const PHOTO_ACCENTS = lightenColors(ACCENT_COLORS.dark);
+const PHOTO_COLORS = {
+  ...SCHEME_COLORS.dark,
+  ...lightenColors({ muted: SCHEME_COLORS.dark.muted, attention: SCHEME_COLORS.dark.attention }),
+};
+
 export function resolveTheme({ themeId, accentName: chosenAccentName, fontScale }: Appearance): Theme {
   const { surface, ...definition } = THEME_DEFINITIONS[themeId];
   const scheme = definition.background === 'light' ? 'light' : 'dark';
   const accentName = chosenAccentName ?? definition.accentName;
-  const accents = ACCENT_COLORS[scheme];
-  const colors = { ...SCHEME_COLORS[scheme], accent: accents[accentName], surface };
+  const hasPhoto = definition.background === 'photo';
+  const accents = hasPhoto ? PHOTO_ACCENTS : ACCENT_COLORS[scheme];
+  const colors = {
+    ...(hasPhoto ? PHOTO_COLORS : SCHEME_COLORS[scheme]),
+    accent: accents[accentName],
+    surface,
+  };
   return { ...definition, id: themeId, scheme, accentName, fontScale, colors, accents };
 }

@@ -1,38 +1,28 @@
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { ScreensaverChips } from './ScreensaverChips';
-import { ClockFace } from '../../components/clock/ClockFace';
-import { InlineWeather } from '../../components/weather/InlineWeather';
+import { ClockScreensaver } from './ClockScreensaver';
+import { DimOverlay } from './DimOverlay';
+import { NightClock } from './NightClock';
+import { PhotoScreensaver } from './PhotoScreensaver';
+import { WakeTarget } from './WakeTarget';
+import { useIsNight } from '../../hooks/screensaver/useNightDim';
 import { useScreensaverPhase } from '../../hooks/screensaver/useScreensaver';
-import { useNow } from '../../hooks/time/useNow';
-import { getDriftPosition } from '../../lib/screensaver/driftPosition';
-import { useSession } from '../../store/appState';
+import { useScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { WAKE_GUARD_MS } from '../../store/session/idleMonitor';
 import { BLACK } from '../../theme/palettes';
 import { ThemeScope } from '../../theme/ThemeProvider';
-import { useScreenLayout } from '../../theme/useScreenLayout';
 
-function DriftingClock(): ReactNode {
-  const { safeSize, safePadding } = useScreenLayout();
-  const width = Math.min(safeSize.width * 0.8, safeSize.height * 0.9);
-  const size = { width, height: width * 0.55 };
-  const { x, y } = getDriftPosition(useNow(), size, safeSize);
-  return (
-    <View style={[styles.clock, { left: safePadding.paddingLeft + x, top: safePadding.paddingTop + y }]}>
-      <ClockFace size={size} hasDate />
-      <InlineWeather fontSize={28} />
-      <ScreensaverChips />
-    </View>
-  );
-}
+const SCREENSAVERS = { clock: ClockScreensaver, photos: PhotoScreensaver };
 
 export function Screensaver(): ReactNode {
-  const { idleMonitor } = useSession();
+  const { saverType, hasNightClock } = useScreenSettings();
+  const isNight = useIsNight();
   const phase = useScreensaverPhase();
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const Content = isNight && hasNightClock ? NightClock : SCREENSAVERS[saverType];
 
   useEffect(
     () => opacity.set(withTiming(phase === 'open' ? 1 : 0, { duration: WAKE_GUARD_MS })),
@@ -40,22 +30,15 @@ export function Screensaver(): ReactNode {
   );
 
   return (
-    <Pressable
-      role="button"
-      aria-label="Wake the display"
-      style={StyleSheet.absoluteFill}
-      onPress={idleMonitor.wakeScreen}
-    >
+    <WakeTarget>
       <Animated.View style={[styles.cover, fadeStyle]}>
         <ThemeScope isDark>
-          <DriftingClock />
+          <Content />
         </ThemeScope>
+        {isNight ? <DimOverlay /> : null}
       </Animated.View>
-    </Pressable>
+    </WakeTarget>
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { flex: 1, backgroundColor: BLACK },
-  clock: { position: 'absolute', alignItems: 'flex-start', gap: 8 },
-});
+const styles = StyleSheet.create({ cover: { flex: 1, backgroundColor: BLACK } });

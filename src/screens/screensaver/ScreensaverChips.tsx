@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { LeaveTimeChip } from '../../components/calendar/LeaveTimeChip';
-import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
 import { MissedChip, TimerChip } from '../../components/clock/statusChips';
+import { SevereAlertChip } from '../../components/weather/SevereAlertChip';
 import { MissedRingChip } from '../home/cameras/MissedRing';
 
 /** Every area's status chips. Each renders nothing while it has nothing to report. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ThemePicker } from './ThemePicker';
 import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { AlbumRow } from '../../components/photos/settingRows';
 import { SliderRow } from '../../components/SliderRow';
 import { SwatchPicker } from '../../components/SwatchPicker';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -17,7 +18,7 @@ import { SPACING } from '../../theme/tokens';
 
 export function LookSection(): ReactNode {
   const profile = useActiveProfile();
-  const { accents, accentName } = useTheme();
+  const { accents, accentName, background } = useTheme();
   const { uses24HourClock } = useLocale();
   const updateProfile = useUpdateActiveProfile();
   const updateSettings = useUpdateScreenSettings();
@@ -30,6 +31,11 @@ export function LookSection(): ReactNode {
           onSelect={(themeId) => updateProfile({ themeId, accentName: null })}
         />
       </FieldSection>
+      {background === 'photo' ? (
+        <FieldGroup footer="The album’s newest photo is your background. The screensaver and the Photos widget use the same album.">
+          <AlbumRow />
+        </FieldGroup>
+      ) : null}
       <FieldGroup footer={`This look belongs to ${profile.name}. Each person can choose their own.`}>
         <View style={styles.accentRow}>
           <FieldRow label="Accent colour" />

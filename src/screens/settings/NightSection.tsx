@@ -4,6 +4,7 @@ import { DateTimeInput } from '../../components/DateTimeInput';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { SliderRow } from '../../components/SliderRow';
+import { ToggleRow } from '../../components/ToggleRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { DIM_LEVEL_RANGE } from '../../lib/settings/screenSettings';
 import { formatPercentage } from '../../lib/text';
@@ -38,6 +39,12 @@ export function NightSection(): ReactNode {
         value={settings.dimLevel}
         formatValue={formatPercentage}
         onChange={(dimLevel) => updateSettings({ dimLevel })}
+      />
+      <ToggleRow
+        label="Red night clock"
+        detail="On black, with your next alarm"
+        isOn={settings.hasNightClock}
+        onChange={(hasNightClock) => updateSettings({ hasNightClock })}
       />
     </FieldGroup>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
+import { AlbumRow, SlideIntervalRow } from '../../components/photos/settingRows';
 import { SliderRow } from '../../components/SliderRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { IDLE_MIN_RANGE } from '../../lib/settings/screenSettings';
@@ -26,6 +27,15 @@ export function ScreensaverSection(): ReactNode {
           onPress={() => updateSettings({ saverType: 'photos' })}
         />
       </FieldGroup>
+      {saverType === 'photos' ? (
+        <FieldGroup
+          title="Slideshow"
+          footer="Until you choose an album with photos in it, the clock shows instead."
+        >
+          <AlbumRow />
+          <SlideIntervalRow />
+        </FieldGroup>
+      ) : null}
       <FieldGroup title="Timing" footer="A profile with a PIN locks when its screensaver starts.">
         <SliderRow
           label="Start after"

@@ -8,6 +8,10 @@ export type ScreensaverPhase = 'closed' | 'open' | 'waking';
 /** Opens the screensaver after a period without activity. */
 export interface IdleMonitor {
   phase: StoreApi<ScreensaverPhase>;
+  /** True from the end of the idle period until the next activity, also while the screensaver is inhibited. */
+  isIdle: StoreApi<boolean>;
+  /** Returns how many idle periods have run out. */
+  getTimeoutCount: () => number;
   /** Null stops monitoring. */
   setIdleTimeout: (timeoutMs: number | null) => void;
   recordActivity: () => void;
@@ -19,14 +23,23 @@ export interface IdleMonitor {
 
 export function createIdleMonitor(): IdleMonitor {
   const phase = createStore<ScreensaverPhase>(() => 'closed');
+  const isIdle = createStore<boolean>(() => false);
   const inhibitors = new Set<symbol>();
+  let timeoutCount = 0;
   let idleTimeoutMs: number | null = null;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
+  function handleTimeout(): void {
+    timeoutCount += 1;
+    isIdle.setState(true);
+    if (inhibitors.size === 0) phase.setState('open');
+  }
+
   function restartIdlePeriod(): void {
     clearTimeout(timeoutId);
-    if (idleTimeoutMs === null || inhibitors.size > 0 || phase.getState() !== 'closed') return;
-    timeoutId = setTimeout(() => phase.setState('open'), idleTimeoutMs);
+    isIdle.setState(false);
+    if (idleTimeoutMs === null || phase.getState() !== 'closed') return;
+    timeoutId = setTimeout(handleTimeout, idleTimeoutMs);
   }
 
   function closeScreensaver(): void {
@@ -43,6 +56,8 @@ export function createIdleMonitor(): IdleMonitor {
 
   return {
     phase,
+    isIdle,
+    getTimeoutCount: () => timeoutCount,
     wakeScreen,
     recordActivity: restartIdlePeriod,
     setIdleTimeout: (timeoutMs) => {

@@ -1,12 +1,13 @@
 import { getContrastRatio } from '../../../test/contrast';
 import { getButtonColors } from '../../components/buttonVariants';
 import { ACCENT_NAMES, THEME_IDS } from '../../lib/appearance/appearance';
-import { applyOpacity, DISC_COLORS, GLOW_OPACITY, INK } from '../palettes';
-import { resolveTheme } from '../themes';
+import { applyOpacity, BLACK, DISC_COLORS, GLOW_OPACITY, INK, SCHEME_COLORS, WHITE } from '../palettes';
+import { BACKGROUND_SCRIM_COLOR, CAPTION_SCRIM_OPACITY, resolveTheme } from '../themes';
 
-function listBackdrops({ gradient, colors, scheme }) {
+function listBackdrops({ gradient, colors, scheme, background }) {
   const glow = applyOpacity(colors.accent, scheme === 'dark' ? GLOW_OPACITY : 0);
-  return [[gradient[0], glow], [gradient[1]], [colors.surface]];
+  const photoBackdrops = background === 'photo' ? [[WHITE, BACKGROUND_SCRIM_COLOR]] : [];
+  return [[gradient[0], glow], [gradient[1]], [colors.surface], ...photoBackdrops];
 }
 
 describe.each(THEME_IDS)('the %s theme', (themeId) => {
@@ -35,6 +36,12 @@ describe.each(THEME_IDS)('the %s theme', (themeId) => {
       expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
     },
   );
+});
+
+test('a caption over a white photo has 4.5:1', () => {
+  const layers = [WHITE, applyOpacity(BLACK, CAPTION_SCRIM_OPACITY)];
+
+  expect(getContrastRatio(SCHEME_COLORS.dark.text, layers)).toBeGreaterThanOrEqual(4.5);
 });
 
 test.each(Object.entries(DISC_COLORS))('an initial on the %s disc has 4.5:1', (_name, fill) => {
