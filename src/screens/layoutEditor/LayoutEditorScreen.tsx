@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { AddWidgetSheet } from './AddWidgetSheet';
 import { EditorGrid } from './EditorGrid';
 import { EditorToolbar } from './EditorToolbar';
-import { createLayoutDraft } from './layoutDraft';
+import { useLayoutDraft } from './useLayoutDraft';
 import { ScreenSurface } from '../../components/ScreenFrame';
 import { useSaveLayout } from '../../hooks/layout/useStoredLayout';
 import { useActiveProfileId } from '../../hooks/profiles/useActiveProfile';
@@ -13,7 +13,6 @@ import { useConfirmAction } from '../../hooks/ui/useConfirmAction';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
 import type { ScreenProps } from '../../navigation/types';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { useTodayLayout } from '../today/useTodayLayout';
 
 const DISCARD_CONFIRMATION = {
   title: 'Discard your changes?',
@@ -23,21 +22,24 @@ const DISCARD_CONFIRMATION = {
 };
 
 export function LayoutEditorScreen({ navigation, route }: ScreenProps<'LayoutEditor'>): ReactNode {
-  const storedLayout = useTodayLayout();
   const saveLayout = useSaveLayout(useActiveProfileId());
   const confirmAction = useConfirmAction();
   const openSheet = useOpenSheet();
   const { isLandscape } = useScreenLayout();
-  const [draft] = useState(() => createLayoutDraft(storedLayout));
+  const { draft, clearDraft } = useLayoutDraft();
   const hasChanges = useStore(draft.state, ({ history }) => history.length > 0);
 
   const openAddSheet = (): void => openSheet(<AddWidgetSheet draft={draft} />);
+  const closeEditor = (): void => {
+    clearDraft();
+    navigation.goBack();
+  };
   const cancelEditing = async (): Promise<void> => {
-    if (!hasChanges || (await confirmAction(DISCARD_CONFIRMATION))) navigation.goBack();
+    if (!hasChanges || (await confirmAction(DISCARD_CONFIRMATION))) closeEditor();
   };
   const finishEditing = (): void => {
     if (hasChanges) saveLayout(draft.state.getState().layout);
-    navigation.goBack();
+    closeEditor();
   };
 
   const openRequestedSheet = useEffectEvent(() => {
