@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, type ImageStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 
 import type { Size } from '../../lib/geometry';
@@ -16,7 +16,7 @@ const FILL_BLUR_RADIUS = 8;
 const FILL_OVERSCAN = 1.3;
 
 /** Lays the fill out as a thumbnail, so that it is decoded as one, and stretches it over `bounds`. */
-function getFillStyle(photo: Size, bounds: Size): ImageStyle {
+function getFillStyle(photo: Size, bounds: Size): ViewStyle {
   const aspectRatio = clampNumber(photo.width / photo.height || 1, 0.5, 2);
   const width = FILL_SIDE * Math.min(1, aspectRatio);
   const height = width / aspectRatio;
@@ -62,13 +62,16 @@ export function SlideLayer({
       style={[styles.layer, isLoaded ? styles.loaded : null, { zIndex: Number(isCurrent) }, fadeStyle]}
     >
       {contentFit === 'contain' ? (
-        <Image
-          testID="slide-fill"
-          source={source}
-          cachePolicy="none"
-          blurRadius={FILL_BLUR_RADIUS}
-          style={getFillStyle(photo, size)}
-        />
+        // On iOS expo-image decodes at the size of its transformed frame, so a parent has the transform.
+        <View style={getFillStyle(photo, size)}>
+          <Image
+            testID="slide-fill"
+            source={source}
+            cachePolicy="none"
+            blurRadius={FILL_BLUR_RADIUS}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
       ) : null}
       <Image
         testID="slide-photo"

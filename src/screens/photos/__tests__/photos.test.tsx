@@ -15,6 +15,7 @@ import {
 import { openPhotoFrame, playSlides, querySlides } from '../../../../test/photoInteractions';
 import { getActiveProfileName, openSettings, switchProfile } from '../../../../test/profileInteractions';
 import { renderApp } from '../../../../test/renderApp';
+import { recordRenders } from '../../../../test/renderRecorder';
 import { MINUTE_MS } from '../../../lib/time/durations';
 
 const INTERVAL_MS = 30_000;
@@ -152,7 +153,7 @@ test('the widget shows no photo until an album is chosen', async () => {
   expect(screen.getByTestId('widget-photos')).toHaveTextContent('Summer tripAugust 2026');
 });
 
-test('the photo theme decodes one background for every screen', async () => {
+test('the photo theme decodes one background for every screen, and never renders it again while idle', async () => {
   const loadAsync = jest.spyOn(Image, 'loadAsync').mockResolvedValue({ uri: 'decoded' });
   await renderApp({ records: { profiles: [buildSharedProfile({ themeId: 'photo' })] } });
   await openSettings('Look');
@@ -166,5 +167,6 @@ test('the photo theme decodes one background for every screen', async () => {
   await pressButton('Close');
   await openPage('Photos');
   expect(screen.getByTestId('background-photo')).toBeOnTheScreen();
+  expect(await recordRenders(() => advanceTime(6 * MINUTE_MS))).not.toContain('ScrimmedCover');
   expect(loadAsync).toHaveBeenCalledTimes(1);
 });
