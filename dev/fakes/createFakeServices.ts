@@ -1,4 +1,5 @@
 import { createFakeAudio, type FakeAudio } from './audio';
+import { createFakeBrightness } from './brightness';
 import {
   createFakeBirthdaySource,
   createFakeCalendarSource,
@@ -11,6 +12,7 @@ import { InlineOverlayWindow } from './InlineOverlayWindow';
 import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
+import { createFakePhotoSource } from './photos';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
@@ -59,6 +61,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
   return {
     context,
     audio: createFakeAudio(),
+    brightness: createFakeBrightness(),
     browser: { openUrl: () => Promise.resolve() },
     birthdays: createFakeBirthdaySource(context),
     calendar: createFakeCalendarSource(context),
@@ -76,6 +79,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     notifications: createFakeNotifications(context),
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
+    photos: createFakePhotoSource(context),
     secureStorage: options.secureStorage,
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),

@@ -13,6 +13,7 @@ export const FAULT_TARGETS = [
   'airQuality',
   'calendar',
   'reminders',
+  'photos',
   'contacts',
   'travelTime',
 ] as const;

@@ -7,6 +7,7 @@ import { buildSampleProfiles } from './profiles';
 import { buildSampleCacheEntry } from './weather';
 import type { WidgetPlacement } from '../../src/lib/layout/placement';
 import { SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
+import { createScreenSettings } from '../../src/lib/settings/screenSettings';
 import type { HouseholdSize } from '../fakes/fakeContext';
 import type { StoredRecords } from '../fakes/storage';
 
@@ -28,6 +29,7 @@ export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): 
     notes: buildSampleNotes(now, householdSize === 'large' ? 200 : 3),
     profiles,
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
+    screenSettings: [{ ...createScreenSettings(profileId), saverType: 'photos', albumId: 'summer' }],
     weatherCache: cities.map((city) => buildSampleCacheEntry(city, fetchedAt)),
     widgets: profiles.flatMap(({ id }) =>
       SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `${id}-widget-${index}`, profileId: id })),

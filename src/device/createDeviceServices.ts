@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
 import { createAudioSessionManager } from './audioSessionManager';
+import { deviceBrightness } from './brightness';
 import { deviceBrowser } from './browser';
 import { BUILD_SETTINGS, type BuildSettings } from './buildSettings';
 import { createStoredReminderSource } from '../store/storedReminderSource';
@@ -25,6 +26,7 @@ import { NativePagerView } from './NativePagerView';
 import { createNotificationService } from './notifications';
 import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
+import { devicePhotos } from './photoSource';
 import { deviceSecureStorage } from './secureStorage';
 import { createHttpClient } from '../api/httpClient';
 import { createWeatherSource } from '../api/weather/createWeatherSource';
@@ -34,6 +36,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
   const http = createHttpClient({ userAgent: settings.userAgent });
   return {
     audio: createAudioSessionManager(),
+    brightness: deviceBrightness,
     browser: deviceBrowser,
     birthdays: deviceBirthdays,
     calendar: deviceCalendar,
@@ -52,6 +55,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     notifications: createNotificationService(),
     ownerAuthentication: deviceOwnerAuthentication,
     permissions: devicePermissions,
+    photos: devicePhotos,
     secureStorage: deviceSecureStorage,
     storage: AsyncStorage,
     weather: createWeatherSource(http, settings.weatherEndpoints),

@@ -1,6 +1,8 @@
 import { useClockScheduling } from '../hooks/clock/useClockScheduling';
 import { useHomeEffects } from '../hooks/home/useHomeEffects';
 import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
+import { useNightBrightness } from '../hooks/screensaver/useNightDim';
+import { useReturnToPager } from '../hooks/screensaver/useReturnToPager';
 import { useIdleTimeout } from '../hooks/screensaver/useScreensaver';
 import { useSystemEvents } from '../hooks/system/useSystemEvents';
 import { useWakeLock } from '../hooks/system/useWakeLock';
@@ -10,6 +12,8 @@ export function AppEffects(): null {
   useSystemEvents();
   useWakeLock('display');
   useIdleTimeout();
+  useNightBrightness();
+  useReturnToPager();
   useProfileAutoLock();
   useClockScheduling();
   useHomeEffects();

@@ -26,7 +26,8 @@ function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }
 /** Renders the full-screen overlays above `children`. A later overlay covers an earlier one. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
-  const isScreensaverOpen = useScreensaverPhase() !== 'closed';
+  const screensaverPhase = useScreensaverPhase();
+  const isScreensaverOpen = screensaverPhase !== 'closed';
   const isRinging = useIsRinging();
   const isCameraOpen = useIsCameraAlertOpen();
   const hasOverlay = isScreensaverOpen || isRinging || isCameraOpen;
@@ -37,7 +38,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <Layer isCovered={hasOverlay}>{children}</Layer>
+      <Layer isCovered={screensaverPhase === 'open' || isRinging || isCameraOpen}>{children}</Layer>
       {hasOverlay ? (
         <OverlayWindow>
           {isScreensaverOpen ? (

@@ -9,6 +9,7 @@ import { EventEditorScreen } from '../screens/calendar/EventEditorScreen';
 import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
+import { PhotoFrameScreen } from '../screens/photos/PhotoFrameScreen';
 import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
@@ -33,6 +34,11 @@ export function RootNavigator(): ReactNode {
             options={{ animation: 'fade', gestureEnabled: false }}
           />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+          <Stack.Screen
+            name="PhotoFrame"
+            component={PhotoFrameScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
         </Stack.Group>

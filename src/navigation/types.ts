@@ -9,6 +9,7 @@ export type RootStackParamList = {
   Pager: undefined;
   LayoutEditor: { opensAddSheet: boolean } | undefined;
   EventEditor: { day: CalendarDate; event?: CalendarEvent };
+  PhotoFrame: { albumId: string };
   ProfileForm: { profileId: string } | undefined;
   Settings: { sectionId: SettingsSectionId } | undefined;
 };

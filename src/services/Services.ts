@@ -1,8 +1,10 @@
 import type { AudioSessionManager } from './audio';
+import type { BrightnessService } from './brightness';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { HomeSource } from './home';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
+import type { PhotoSource } from './photos';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -21,6 +23,7 @@ import type { LocationSource, WeatherSource } from './weather';
 /** Everything outside the JavaScript runtime. An entry point passes one instance to `App`. */
 export interface Services extends NativeViews {
   audio: AudioSessionManager;
+  brightness: BrightnessService;
   browser: BrowserService;
   birthdays: BirthdaySource;
   calendar: CalendarSource;
@@ -38,6 +41,7 @@ export interface Services extends NativeViews {
   notifications: NotificationService;
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
+  photos: PhotoSource;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
   weather: WeatherSource;

@@ -8,6 +8,7 @@ import { widgetPlacementSchema } from '../lib/layout/placement';
 import { noteSchema } from '../lib/notes/note';
 import { childLockSchema } from '../lib/pin/pinState';
 import { lastActiveProfileSchema, profileSchema } from '../lib/profiles/profile';
+import { userBrightnessSchema } from '../lib/screensaver/nightDim';
 import { screenSettingsSchema } from '../lib/settings/screenSettings';
 import { weatherCacheSchema } from '../lib/weather/weatherCache';
 import type { KeyValueStorage } from '../services/system';
@@ -44,6 +45,7 @@ export const STORE_DEFINITIONS = {
   screenSettings: defineStore('screenSettings', screenSettingsSchema, ({ profileId }) => profileId),
   stopwatch: defineStore('stopwatch', stopwatchSchema, () => 'stopwatch'),
   timers: defineStore('timers', timerSchema, ({ id }) => id),
+  userBrightness: defineStore('userBrightness', userBrightnessSchema, () => 'userBrightness'),
   weatherCache: defineStore('weatherCache', weatherCacheSchema, ({ locationKey }) => locationKey),
   widgets: defineStore('widgets', widgetPlacementSchema, ({ id }) => id),
 };

@@ -5,6 +5,7 @@ import type { WidgetDefinition } from './defineWidget';
 import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
 import { homeSummaryWidget } from './homeSummary/HomeSummaryWidget';
 import { notesWidget } from './notes/NotesWidget';
+import { photosWidget } from './photos/PhotosWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { airQualityWidget } from './weather/AirQualityWidget';
 import { forecastWidget } from './weather/ForecastWidget';
@@ -18,6 +19,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   weather: weatherWidget,
   calendar: calendarWidget,
   reminders: remindersWidget,
+  photos: photosWidget,
   forecast: forecastWidget,
   airQuality: airQualityWidget,
   timers: timersWidget,

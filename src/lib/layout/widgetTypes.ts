@@ -4,6 +4,7 @@ export const WIDGET_TYPES = [
   'weather',
   'calendar',
   'reminders',
+  'photos',
   'timers',
   'notes',
   'birthdays',

@@ -20,6 +20,7 @@ const DATE_STYLES = {
   full: { weekday: 'long', day: 'numeric', month: 'long' },
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
+  dayMonthYear: { day: 'numeric', month: 'long', year: 'numeric' },
   monthYear: { month: 'long', year: 'numeric' },
   narrowWeekday: { weekday: 'narrow' },
   weekday: { weekday: 'long' },

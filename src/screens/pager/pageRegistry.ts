@@ -7,6 +7,7 @@ import { AREA_ACCENTS } from '../../theme/palettes';
 import { CalendarPage } from '../calendar/CalendarPage';
 import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
+import { PhotosPage } from '../photos/PhotosPage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
 
@@ -24,6 +25,7 @@ interface PageDefinition {
 export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
+  photos: { title: 'Photos', icon: 'image-multiple', accentName: AREA_ACCENTS.photos, Page: PhotosPage },
   calendar: {
     title: 'Calendar',
     icon: 'calendar-blank',

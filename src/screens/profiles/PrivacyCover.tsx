@@ -9,5 +9,5 @@ export function PrivacyCover(): ReactNode {
   const { lifecycle } = useServices();
   const { hasPin } = useActiveProfile();
   const isActive = useSyncExternalStore(lifecycle.subscribe, () => lifecycle.getState() === 'active');
-  return hasPin && !isActive ? <Background /> : null;
+  return hasPin && !isActive ? <Background isPlain /> : null;
 }

@@ -13,6 +13,7 @@ import type { WeatherSelection } from '../../lib/weather/locations';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
 import { createHomeSession, type HomeSession } from '../home/homeSession';
+import { createPhotoSession, type PhotoSession } from '../photos/photoSession';
 
 export interface Toast {
   message: string;
@@ -32,6 +33,7 @@ export interface Session {
   home: HomeSession;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
+  photos: PhotoSession;
   selectedClockTabId: StoreApi<ClockTabId>;
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
@@ -54,6 +56,7 @@ export function createSession(services: Services, stores: Stores): Session {
     home: createHomeSession(services.home),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
+    photos: createPhotoSession(services.photos),
     selectedClockTabId: createStore<ClockTabId>(() => 'faces'),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
