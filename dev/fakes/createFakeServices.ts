@@ -1,4 +1,5 @@
 import { createFakeAudio, type FakeAudio } from './audio';
+import { createFakeBrightness } from './brightness';
 import {
   createFakeBirthdaySource,
   createFakeCalendarSource,
@@ -13,6 +14,7 @@ import { createFakeMusicSource, type FakeMusicSource } from './music';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
 import { createFakeRecipeSource } from './recipes';
+import { createFakePhotoSource } from './photos';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';
@@ -62,6 +64,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
   return {
     context,
     audio: createFakeAudio(),
+    brightness: createFakeBrightness(),
     browser: { openUrl: () => Promise.resolve() },
     birthdays: createFakeBirthdaySource(context),
     calendar: createFakeCalendarSource(context),
@@ -81,6 +84,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     ownerAuthentication: createFakeOwnerAuthentication(),
     permissions,
     recipes: createFakeRecipeSource(context),
+    photos: createFakePhotoSource(context),
     secureStorage: options.secureStorage,
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),

@@ -8,6 +8,7 @@ import { buildSampleRecipes } from './recipes';
 import { buildSampleCacheEntry } from './weather';
 import type { WidgetPlacement } from '../../src/lib/layout/placement';
 import { SHARED_PROFILE_ID } from '../../src/lib/profiles/profile';
+import { createScreenSettings } from '../../src/lib/settings/screenSettings';
 import type { HouseholdSize } from '../fakes/fakeContext';
 import type { StoredRecords } from '../fakes/storage';
 
@@ -32,6 +33,7 @@ export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): 
     recipeCache: recipes,
     favouriteRecipes: recipes.slice(0, 3).map(({ id }) => ({ profileId, recipeId: id })),
     savedCities: cities.map((city, index) => ({ ...city, id: `city-${index}`, profileId })),
+    screenSettings: [{ ...createScreenSettings(profileId), saverType: 'photos', albumId: 'summer' }],
     weatherCache: cities.map((city) => buildSampleCacheEntry(city, fetchedAt)),
     widgets: profiles.flatMap(({ id }) =>
       SAMPLE_LAYOUT.map((placement, index) => ({ ...placement, id: `${id}-widget-${index}`, profileId: id })),

@@ -10,6 +10,7 @@ import { LayoutEditorScreen } from '../screens/layoutEditor/LayoutEditorScreen';
 import { NowPlayingScreen } from '../screens/music/NowPlayingScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PagerScreen } from '../screens/pager/PagerScreen';
+import { PhotoFrameScreen } from '../screens/photos/PhotoFrameScreen';
 import { ProfileFormScreen } from '../screens/profiles/ProfileFormScreen';
 import { CookingModeScreen } from '../screens/recipes/CookingModeScreen';
 import { RecipeOverviewScreen } from '../screens/recipes/RecipeOverviewScreen';
@@ -40,6 +41,11 @@ export function RootNavigator(): ReactNode {
             name="NowPlaying"
             component={NowPlayingScreen}
             options={{ animation: 'slide_from_bottom' }}
+          />
+          <Stack.Screen
+            name="PhotoFrame"
+            component={PhotoFrameScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
           />
           <Stack.Screen name="ProfileForm" component={ProfileFormScreen} />
           <Stack.Screen name="RecipeOverview" component={RecipeOverviewScreen} />

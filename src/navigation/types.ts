@@ -11,6 +11,7 @@ export type RootStackParamList = {
   LayoutEditor: { opensAddSheet: boolean } | undefined;
   EventEditor: { day: CalendarDate; event?: CalendarEvent };
   NowPlaying: undefined;
+  PhotoFrame: { albumId: string };
   ProfileForm: { profileId: string } | undefined;
   RecipeOverview: { listing: RecipeListing };
   CookingMode: { recipe: Recipe };

@@ -1,10 +1,12 @@
 import type { AudioSessionManager } from './audio';
+import type { BrightnessService } from './brightness';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
 import type { HomeSource } from './home';
 import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
 import type { RecipeSource } from './recipes';
+import type { PhotoSource } from './photos';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -23,6 +25,7 @@ import type { LocationSource, WeatherSource } from './weather';
 /** Everything outside the JavaScript runtime. An entry point passes one instance to `App`. */
 export interface Services extends NativeViews {
   audio: AudioSessionManager;
+  brightness: BrightnessService;
   browser: BrowserService;
   birthdays: BirthdaySource;
   calendar: CalendarSource;
@@ -42,6 +45,7 @@ export interface Services extends NativeViews {
   ownerAuthentication: OwnerAuthenticationService;
   permissions: PermissionService;
   recipes: RecipeSource;
+  photos: PhotoSource;
   secureStorage: KeyValueStorage;
   storage: KeyValueStorage;
   weather: WeatherSource;

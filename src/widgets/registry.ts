@@ -6,6 +6,7 @@ import { leaveTimeWidget } from './leaveTime/LeaveTimeWidget';
 import { homeSummaryWidget } from './homeSummary/HomeSummaryWidget';
 import { musicWidget } from './music/MusicWidget';
 import { notesWidget } from './notes/NotesWidget';
+import { photosWidget } from './photos/PhotosWidget';
 import { remindersWidget } from './reminders/RemindersWidget';
 import { airQualityWidget } from './weather/AirQualityWidget';
 import { forecastWidget } from './weather/ForecastWidget';
@@ -19,6 +20,7 @@ export const WIDGET_REGISTRY: Record<WidgetType, WidgetDefinition> = {
   weather: weatherWidget,
   calendar: calendarWidget,
   reminders: remindersWidget,
+  photos: photosWidget,
   forecast: forecastWidget,
   airQuality: airQualityWidget,
   timers: timersWidget,

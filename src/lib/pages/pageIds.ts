@@ -1,4 +1,13 @@
 /** Every page, in default order. */
-export const PAGE_IDS = ['today', 'home', 'clock', 'weather', 'music', 'recipes', 'calendar'] as const;
+export const PAGE_IDS = [
+  'today',
+  'home',
+  'clock',
+  'weather',
+  'music',
+  'photos',
+  'recipes',
+  'calendar',
+] as const;
 
 export type PageId = (typeof PAGE_IDS)[number];

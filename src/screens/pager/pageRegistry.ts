@@ -9,6 +9,7 @@ import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
 import { MusicPage } from '../music/MusicPage';
 import { RecipesPage } from '../recipes/RecipesPage';
+import { PhotosPage } from '../photos/PhotosPage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
 
@@ -27,6 +28,7 @@ export const PAGE_REGISTRY: Record<PageId, PageDefinition> = {
   today: { title: 'Today', icon: 'view-dashboard', accentName: null, Page: TodayPage },
   home: { title: 'Home', icon: 'home-variant', accentName: AREA_ACCENTS.home, Page: HomePage },
   music: { title: 'Music', icon: 'music-note', accentName: AREA_ACCENTS.music, Page: MusicPage },
+  photos: { title: 'Photos', icon: 'image-multiple', accentName: AREA_ACCENTS.photos, Page: PhotosPage },
   calendar: {
     title: 'Calendar',
     icon: 'calendar-blank',

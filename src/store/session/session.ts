@@ -15,6 +15,7 @@ import type { WeatherSelection } from '../../lib/weather/locations';
 import type { Services } from '../../services/Services';
 import type { Locale } from '../../services/system';
 import { createHomeSession, type HomeSession } from '../home/homeSession';
+import { createPhotoSession, type PhotoSession } from '../photos/photoSession';
 
 export interface Toast {
   message: string;
@@ -35,6 +36,7 @@ export interface Session {
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
   recipeSearch: StoreApi<ProfileRecipeSearch | null>;
+  photos: PhotoSession;
   selectedClockTabId: StoreApi<ClockTabId>;
   /** Null selects the first enabled page. */
   selectedPageId: StoreApi<PageId | null>;
@@ -59,6 +61,7 @@ export function createSession(services: Services, stores: Stores): Session {
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
     recipeSearch: createStore<ProfileRecipeSearch | null>(() => null),
+    photos: createPhotoSession(services.photos),
     selectedClockTabId: createStore<ClockTabId>(() => 'faces'),
     selectedPageId: createStore<PageId | null>(() => null),
     sheets: createStore<readonly OpenSheet[]>(() => []),
