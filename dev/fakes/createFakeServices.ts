@@ -9,12 +9,12 @@ import {
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { createFakeHome, type FakeHome } from './home';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
-import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { createFakeMusicSource, type FakeMusicSource } from './music';
+import { createFakeNotifications, type FakeNotifications } from './notifications';
 import { PagingList } from './PagingList';
 import { createFakePermissions, type FakePermissions } from './permissions';
-import { createFakeRecipeSource } from './recipes';
 import { createFakePhotoSource } from './photos';
+import { createFakeRecipeSource } from './recipes';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
 import { addWriteFaults } from './storage';

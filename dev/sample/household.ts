@@ -15,9 +15,14 @@ import type { StoredRecords } from '../fakes/storage';
 const SAMPLE_LAYOUT: Omit<WidgetPlacement, 'id' | 'profileId'>[] = [
   { type: 'clock', x: 0, y: 0, w: 4, h: 3, config: {} },
   { type: 'weather', x: 4, y: 0, w: 4, h: 3, config: { city: BRISTOL } },
-  { type: 'weather', x: 8, y: 0, w: 4, h: 4, config: { city: LISBON } },
-  { type: 'notes', x: 0, y: 3, w: 8, h: 5, config: {} },
-  { type: 'weather', x: 8, y: 4, w: 4, h: 4, config: { city: TOKYO } },
+  { type: 'photos', x: 8, y: 0, w: 4, h: 4, config: {} },
+  { type: 'calendar', x: 0, y: 3, w: 4, h: 5, config: {} },
+  { type: 'homeSummary', x: 4, y: 3, w: 4, h: 3, config: {} },
+  { type: 'leaveTime', x: 8, y: 4, w: 2, h: 2, config: {} },
+  { type: 'timers', x: 10, y: 4, w: 2, h: 2, config: {} },
+  { type: 'notes', x: 4, y: 6, w: 2, h: 2, config: {} },
+  { type: 'birthdays', x: 6, y: 6, w: 2, h: 2, config: {} },
+  { type: 'music', x: 8, y: 6, w: 4, h: 2, config: {} },
 ];
 
 export function buildHouseholdRecords(now: Date, householdSize: HouseholdSize): StoredRecords {

@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon, type IconName } from './Icon';
 import { applyOpacity, INK } from '../theme/palettes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme/tokens';
-import { Icon, type IconName } from './Icon';
 
 interface ChipProps extends PropsWithChildren {
   icon: IconName;

@@ -5,8 +5,8 @@ import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
 import { HOME_PERMISSION, MICROPHONE_PERMISSION } from './home/deviceHome';
-import { NOTIFICATION_PERMISSION } from './notifications';
 import { musicPermission } from './music/musicSource';
+import { NOTIFICATION_PERMISSION } from './notifications';
 import { adaptExpoPermission, createFixedPermission, type PermissionAdapter } from './permissionAdapter';
 import type { PermissionName } from '../lib/permissions/access';
 import type { PermissionService } from '../services/system';

@@ -5,8 +5,8 @@ import type { HomeSource } from './home';
 import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
-import type { RecipeSource } from './recipes';
 import type { PhotoSource } from './photos';
+import type { RecipeSource } from './recipes';
 import type {
   BrowserService,
   ConnectivitySource,

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 
-import { Background } from '../../components/Background';
 import { StopRingingButton } from './StopRingingButton';
+import { Background } from '../../components/Background';
 import { Card } from '../../components/Card';
 import { AlertButtons } from '../../components/clock/AlertButtons';
 import { TimeNumerals } from '../../components/clock/TimeNumerals';

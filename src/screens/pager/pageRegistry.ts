@@ -8,8 +8,8 @@ import { CalendarPage } from '../calendar/CalendarPage';
 import { ClockPage } from '../clock/ClockPage';
 import { HomePage } from '../home/HomePage';
 import { MusicPage } from '../music/MusicPage';
-import { RecipesPage } from '../recipes/RecipesPage';
 import { PhotosPage } from '../photos/PhotosPage';
+import { RecipesPage } from '../recipes/RecipesPage';
 import { TodayPage } from '../today/TodayPage';
 import { WeatherPage } from '../weather/WeatherPage';
 
