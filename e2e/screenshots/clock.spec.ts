@@ -3,7 +3,7 @@ import { buildAlarm, buildTimer, buildTimers } from '../../test/builders/clock';
 import { buildLayout } from '../../test/builders/layout';
 import { buildScreenSettings } from '../../test/builders/settings';
 import { openPage, pressButton } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
+import { defineScreenshot, isPhoneViewport } from '../support/screenshots';
 
 const timers = [
   buildTimer('Eggs', 252, { durationSec: 420 }),
@@ -12,14 +12,6 @@ const timers = [
 const ringingAlarm = buildAlarm({ snoozedUntil: '2027-04-09T06:41:00.000Z' });
 const missedAlarm = buildAlarm({ snoozedUntil: '2027-04-09T05:09:00.000Z' });
 const stopwatch = [{ startedAt: null, elapsedMs: 263_480, laps: [62_310, 58_920, 66_040, 61_500] }];
-const timerWidgets = buildLayout(
-  ['timers', 0, 0, 2, 2],
-  ['timers', 2, 0, 3, 3],
-  ['timers', 6, 0, 6, 4],
-  ['timers', 0, 4, 2, 4],
-  ['timers', 2, 4, 6, 2],
-  ['timers', 8, 4, 4, 2],
-);
 const clockWidgets = buildLayout(
   ['clock', 0, 0, 4, 3],
   ['clock', 4, 0, 2, 1],
@@ -43,7 +35,7 @@ defineTabScreenshot('stopwatch', 'Stopwatch', { records: { stopwatch } });
 defineTabScreenshot('timers', 'Timers', { records: { timers } });
 defineTabScreenshot('timers-full', 'Timers', { scenario: 'denied', records: { timers: buildTimers(10) } });
 defineTabScreenshot('timers-new', 'Timers', {}, async (page) => {
-  if (Math.min(...Object.values(page.viewportSize())) < 600) await pressButton(page, 'New timer');
+  if (isPhoneViewport(page)) await pressButton(page, 'New timer');
 });
 defineTabScreenshot('alarms', 'Alarms');
 defineTabScreenshot('alarms-empty', 'Alarms', { scenario: 'empty' });
@@ -56,8 +48,7 @@ defineScreenshot('clock-ringing-several', {
     timers: [buildTimer('Roast potatoes and parsnips', 0, { durationSec: 60 })],
   },
 });
-defineScreenshot('clock-widgets', { records: { widgets: timerWidgets, timers } });
-defineScreenshot('clock-widgets-idle', { records: { widgets: timerWidgets, alarms: [missedAlarm] } });
+defineScreenshot('clock-missed', { records: { alarms: [missedAlarm] } });
 for (const clockFaceId of CLOCK_FACE_IDS) {
   defineScreenshot(`clock-face-${clockFaceId}`, {
     records: { widgets: clockWidgets, screenSettings: [buildScreenSettings({ clockFaceId })] },

@@ -1,23 +1,7 @@
-import { buildLayout } from '../../test/builders/layout';
-import { openPage, openSettings, pressButton } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
+import { openSettings, pressButton } from '../support/fixtures';
+import { bindPageScreenshot, defineScreenshot, setAccessStatus } from '../support/screenshots';
 
-const SIZE_GALLERY = buildLayout(
-  ['homeSummary', 0, 0, 2, 2],
-  ['homeSummary', 2, 0, 4, 3],
-  ['homeSummary', 6, 0, 6, 4],
-  ['homeSummary', 0, 2, 2, 4],
-  ['homeSummary', 2, 3, 3, 3],
-  ['homeSummary', 6, 4, 6, 2],
-  ['homeSummary', 0, 6, 4, 2],
-);
-
-function defineHomeScreenshot(name, options = {}, prepareScreen = async () => {}) {
-  defineScreenshot(name, options, async (page) => {
-    await openPage(page, 'Home');
-    await prepareScreen(page);
-  });
-}
+const defineHomeScreenshot = bindPageScreenshot('Home');
 
 function ringDoorbell(page) {
   return page.evaluate(() => globalThis.fakeServices.home.emitAlert('doorbell'));
@@ -31,9 +15,7 @@ async function openDetails(page, room, name) {
 defineHomeScreenshot('home');
 defineHomeScreenshot('home-empty', { scenario: 'empty' });
 defineHomeScreenshot('home-unreachable', { scenario: 'offline' });
-defineHomeScreenshot('home-unsupported', {}, (page) =>
-  page.evaluate(() => globalThis.fakeServices.permissions.changeStatus('home', 'unsupported')),
-);
+defineHomeScreenshot('home-unsupported', {}, (page) => setAccessStatus(page, 'home', 'unsupported'));
 defineHomeScreenshot('home-room', {}, (page) => page.getByRole('tab', { name: 'Kitchen' }).click());
 defineHomeScreenshot('home-attention', { scenario: 'large-household' }, (page) =>
   page.evaluate(() => {
@@ -55,16 +37,14 @@ defineHomeScreenshot('home-thermostat', {}, async (page) => {
   await pressButton(page, /^Thermostat mode/);
   await page.getByRole('radio', { name: 'Auto' }).click();
 });
-defineScreenshot('home-widgets', { records: { widgets: SIZE_GALLERY } });
 defineScreenshot('home-settings', {}, (page) => openSettings(page, 'Camera alerts'));
 defineHomeScreenshot('home-doorbell', {}, async (page) => {
   await ringDoorbell(page);
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
 });
-defineHomeScreenshot('home-stream-failed', {}, async (page) => {
-  await page.evaluate(() => globalThis.fakeServices.context.faultModes.setState({ cameraStream: 'failing' }));
-  await pressButton(page, /^Garden camera/);
-});
+defineHomeScreenshot('home-stream-failed', { faultModes: { cameraStream: 'failing' } }, (page) =>
+  pressButton(page, /^Garden camera/),
+);
 defineHomeScreenshot('home-missed-ring', {}, async (page) => {
   await ringDoorbell(page);
   await page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);

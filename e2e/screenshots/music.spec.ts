@@ -1,6 +1,5 @@
-import { buildLayout } from '../../test/builders/layout';
 import { openPage, pressButton } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
+import { defineScreenshot, isPhoneViewport, setAccessStatus, setFaultModes } from '../support/screenshots';
 
 function defineMusicScreenshot(name, prepareScreen = async () => {}, scenario = 'household') {
   defineScreenshot(`music-${name}`, { scenario }, async (page) => {
@@ -11,8 +10,7 @@ function defineMusicScreenshot(name, prepareScreen = async () => {}, scenario = 
 
 function definePlayerScreenshot(name, prepareScreen) {
   defineMusicScreenshot(name, async (page) => {
-    const { width, height } = page.viewportSize();
-    if (Math.min(width, height) < 600) await pressButton(page, /^Now playing/);
+    if (isPhoneViewport(page)) await pressButton(page, /^Now playing/);
     await prepareScreen(page);
   });
 }
@@ -33,13 +31,11 @@ for (const scenario of ['empty', 'denied', 'offline']) defineMusicScreenshot(sce
 defineMusicScreenshot('unsubscribed', (page) =>
   page.evaluate(() => globalThis.fakeServices.music.isSubscribed.setState(false)),
 );
-defineMusicScreenshot('unsupported', (page) =>
-  page.evaluate(() => globalThis.fakeServices.permissions.changeStatus('music', 'unsupported')),
-);
+defineMusicScreenshot('unsupported', (page) => setAccessStatus(page, 'music', 'unsupported'));
 for (const mode of ['slow', 'failing']) {
   defineMusicScreenshot(mode, async (page) => {
     await page.getByRole('heading', { name: 'Recently played' }).waitFor();
-    await page.evaluate((music) => globalThis.fakeServices.context.faultModes.setState({ music }), mode);
+    await setFaultModes(page, { music: mode });
     await searchMusic(page, 'night');
   });
 }
@@ -71,17 +67,4 @@ defineScreenshot('music-screensaver', {}, async (page) => {
     const { player } = globalThis.fakeServices.music;
     return player.skipToEntry(player.getState().upNext.find(({ title }) => title.length > 30).id);
   });
-});
-defineScreenshot('music-widgets', {
-  records: {
-    widgets: buildLayout(
-      ['music', 0, 0, 4, 2],
-      ['music', 4, 0, 2, 2],
-      ['music', 6, 0, 6, 5],
-      ['music', 0, 2, 2, 4],
-      ['music', 2, 2, 4, 4],
-      ['music', 0, 6, 3, 2],
-      ['music', 6, 5, 3, 3],
-    ),
-  },
 });

@@ -1,14 +1,5 @@
-import { buildLayout } from '../../test/builders/layout';
-import { openPage, openSettings, pressButton } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
-
-const widgets = buildLayout(
-  ['photos', 0, 0, 4, 4],
-  ['photos', 4, 0, 2, 2],
-  ['photos', 6, 0, 6, 2],
-  ['photos', 4, 2, 8, 6],
-  ['photos', 0, 4, 2, 4],
-);
+import { openPage, pressButton } from '../support/fixtures';
+import { defineScreenshot, setAccessStatus, setFaultModes } from '../support/screenshots';
 
 function definePageScreenshot(name, buttonName, options = {}) {
   defineScreenshot(`photos-${name}`, options, async (page) => {
@@ -24,7 +15,11 @@ definePageScreenshot('album-sheet', /^On display/);
 definePageScreenshot('interval', /^Every/);
 definePageScreenshot('frame', /^Play Favourites/);
 definePageScreenshot('frame-empty', /^Play To print/);
-defineScreenshot('photos-widgets', { records: { widgets } });
-defineScreenshot('photos-widgets-unset', { records: { widgets, screenSettings: [] } });
-defineScreenshot('photos-theme', { theme: 'photo' });
-defineScreenshot('photos-theme-settings', { theme: 'photo' }, (page) => openSettings(page, 'Look'));
+defineScreenshot('photos-limited', {}, async (page) => {
+  await setAccessStatus(page, 'photos', 'limited');
+  await openPage(page, 'Photos');
+});
+defineScreenshot('photos-failed', { records: { widgets: [], screenSettings: [] } }, async (page) => {
+  await setFaultModes(page, { photos: 'failing' });
+  await openPage(page, 'Photos');
+});

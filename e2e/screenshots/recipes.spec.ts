@@ -1,9 +1,8 @@
-import { openPage, pressButton } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
+import { pressButton } from '../support/fixtures';
+import { bindPageScreenshot } from '../support/screenshots';
 
 function definePageScreenshot(name, { query, buttons = [], ...options }, prepareScreen) {
-  defineScreenshot(`recipes-${name}`, options, async (page) => {
-    await openPage(page, 'Recipes');
+  bindPageScreenshot('Recipes')(`recipes-${name}`, options, async (page) => {
     await page.waitForTimeout(500);
     if (query) await page.getByLabel('Search recipes').fill(query);
     for (const label of buttons) await pressButton(page, label);
@@ -19,6 +18,12 @@ definePageScreenshot('browse', {});
 definePageScreenshot('empty', { scenario: 'empty' });
 definePageScreenshot('results', { query: 'tomato' });
 definePageScreenshot('no-results', { query: 'gravel' });
+definePageScreenshot('loading', {
+  query: 'soup',
+  faultModes: { mealDb: 'slow', cookbook: 'slow' },
+  records: { recipeCache: [] },
+});
+definePageScreenshot('refused', { query: 'pea', faultModes: { mealDb: 'failing', cookbook: 'failing' } });
 definePageScreenshot('offline', { scenario: 'offline', query: 'pea' });
 definePageScreenshot('overview', { buttons: ['Shakshuka', 'Select all'] }, (page) =>
   page.getByRole('tab', { name: '2×' }).click(),

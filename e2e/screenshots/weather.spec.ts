@@ -1,36 +1,21 @@
-import { BRISTOL, TOKYO } from '../../dev/sample/cities';
+import { BRISTOL } from '../../dev/sample/cities';
 import { buildSampleCacheEntry, NEW_YORK } from '../../dev/sample/weather';
 import { buildLayout } from '../../test/builders/layout';
-import { openPage, pressButton, SAMPLE_TIME, test } from '../support/fixtures';
-import { defineScreenshot } from '../support/screenshots';
+import { pressButton, SAMPLE_TIME, test } from '../support/fixtures';
+import { bindPageScreenshot, defineScreenshot } from '../support/screenshots';
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
+const sampleTime = new Date(SAMPLE_TIME);
 const records = {
-  widgets: buildLayout(
-    ['weather', 0, 0, 4, 3, { city: NEW_YORK }],
-    ['weather', 4, 0, 2, 2, { city: NEW_YORK }],
-    ['airQuality', 4, 2, 2, 2, { city: BRISTOL }],
-    ['airQuality', 4, 4, 2, 2, { city: TOKYO }],
-    ['forecast', 0, 3, 4, 3, { city: BRISTOL }],
-    ['forecast', 6, 2, 6, 6, { city: TOKYO }],
-    ['forecast', 6, 0, 6, 2, { city: BRISTOL }],
-    ['forecast', 0, 6, 3, 2, { city: BRISTOL }],
-    ['airQuality', 3, 6, 3, 2, { city: NEW_YORK }],
-  ),
-  weatherCache: [
-    ...[BRISTOL, NEW_YORK].map((city) => buildSampleCacheEntry(city, new Date(SAMPLE_TIME))),
-    {
-      ...buildSampleCacheEntry(TOKYO, new Date(SAMPLE_TIME)),
-      aqi: 132,
-      aqiCategory: 'Unhealthy for sensitive groups',
-    },
-  ],
+  widgets: buildLayout(['weather', 0, 0, 4, 3, { city: NEW_YORK }]),
+  weatherCache: [buildSampleCacheEntry(NEW_YORK, sampleTime)],
 };
+const bristolEntry = buildSampleCacheEntry(BRISTOL, sampleTime);
+const snowEntry = { ...bristolEntry, current: { ...bristolEntry.current, weatherCode: 73 } };
 
 function definePageScreenshot(name, options, prepareScreen) {
-  defineScreenshot(name, options, async (page) => {
-    await openPage(page, 'Weather');
+  bindPageScreenshot('Weather')(name, options, async (page) => {
     await page.waitForTimeout(500);
     await prepareScreen?.(page);
   });
@@ -46,6 +31,10 @@ definePageScreenshot('weather-day', {}, (page) => page.getByTestId('forecast-day
 definePageScreenshot('weather-cities', {}, (page) => pressButton(page, 'Edit cities'));
 definePageScreenshot('weather-denied', { scenario: 'denied', records: { widgets: [], savedCities: [] } });
 definePageScreenshot('weather-unavailable', { scenario: 'offline', records: { weatherCache: [] } });
-defineScreenshot('weather-widgets', { records });
-defineScreenshot('weather-widgets-offline', { scenario: 'offline', records });
+definePageScreenshot('weather-snow', { records: { weatherCache: [snowEntry] } });
+definePageScreenshot('weather-twilight', { time: '2027-04-09T20:00+01:00' });
+definePageScreenshot('weather-loading', {
+  records: { widgets: [], weatherCache: [] },
+  faultModes: { weather: 'slow' },
+});
 defineScreenshot('weather-screensaver', { records }, (page) => page.clock.fastForward('11:00'));

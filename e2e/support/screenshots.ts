@@ -1,24 +1,48 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from './config';
-import { openApp, test } from './fixtures';
+import { openApp, openPage, test } from './fixtures';
 
 const SETTLE_TIME_MS = 400;
 
-/** Extra link parameters for every screenshot, such as `theme=linen&fontScale=1.3&locale=en-US`. */
-const VARIANT = new URLSearchParams(process.env.SCREENSHOT_VARIANT);
+/** Makes every slideshow start at its album's newest photo. Random identifiers stay distinct. */
+function restrictRandomRange() {
+  const getRandomNumber = Math.random;
+  Math.random = () => 0.9999 + getRandomNumber() * 0.00009;
+}
 
-/** Opens the app with `options`, runs `prepareScreen`, and writes `screenshots/<size>/<name>.png`. */
+/** Opens the app with `options`, runs `prepareScreen`, and writes `screenshots/<project>/<name>.png`. */
 export function defineScreenshot(name, options = {}, prepareScreen = async () => {}) {
   test(name, async ({ page }, { project }) => {
-    await openApp(page, { ...Object.fromEntries(VARIANT), ...options });
+    await page.addInitScript(restrictRandomRange);
+    await openApp(page, { ...project.metadata.linkParameters, ...options });
     await prepareScreen(page);
     await page.waitForTimeout(SETTLE_TIME_MS);
-    const outputDirectory = path.join(
-      ROOT_DIRECTORY,
-      'screenshots',
-      [project.name, ...VARIANT.values()].join('_'),
-    );
-    await page.screenshot({ path: path.join(outputDirectory, `${name}.png`) });
+    await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', project.name, `${name}.png`) });
   });
+}
+
+export function setFaultModes(page, faultModes) {
+  return page.evaluate((modes) => globalThis.fakeServices.context.faultModes.setState(modes), faultModes);
+}
+
+export function setAccessStatus(page, permission, status) {
+  return page.evaluate(
+    (values) => globalThis.fakeServices.permissions.changeStatus(...values),
+    [permission, status],
+  );
+}
+
+export function isPhoneViewport(page) {
+  return Math.min(...Object.values(page.viewportSize())) < 600;
+}
+
+/** Returns a `defineScreenshot` that sets `options.faultModes` and then opens the page `pageTitle`. */
+export function bindPageScreenshot(pageTitle) {
+  return (name, { faultModes = {}, ...options } = {}, prepareScreen = async () => {}) =>
+    defineScreenshot(name, options, async (page) => {
+      await setFaultModes(page, faultModes);
+      await openPage(page, pageTitle);
+      await prepareScreen(page);
+    });
 }
