@@ -9,6 +9,7 @@ export const GLOW_OPACITY = 0.15;
 export const BLACK = '#000000';
 export const WHITE = '#FFFFFF';
 export const INK = '#1A1D24';
+export const NIGHT_TINT = '#FF4538';
 
 export function applyOpacity(color: string, opacity: number): string {
   return colord(color).alpha(opacity).toRgbString();

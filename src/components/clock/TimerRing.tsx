@@ -1,28 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
 
 import { useRemainingSec } from '../../hooks/clock/useTimers';
 import type { Timer } from '../../lib/clock/timer';
 import { useTheme } from '../../theme/ThemeProvider';
-
-type CircleGeometry = Record<'cx' | 'cy' | 'r' | 'strokeWidth', number>;
-
-function TimerArc({ timer, circle }: { timer: Timer; circle: CircleGeometry }): ReactNode {
-  const { colors } = useTheme();
-  const fraction = useRemainingSec(timer) / Math.max(timer.durationSec, timer.remainingSec);
-  const circumference = 2 * Math.PI * circle.r;
-  return fraction > 0 ? (
-    <Circle
-      {...circle}
-      fill="none"
-      stroke={timer.state === 'running' ? colors.accent : colors.muted}
-      strokeLinecap="round"
-      strokeDasharray={[circumference * fraction, circumference]}
-      transform={`rotate(-90 ${circle.cx} ${circle.cy})`}
-    />
-  ) : null;
-}
+import { ArcGauge } from '../ArcGauge';
 
 /** The remaining fraction of `timer`, around `children`. */
 export function TimerRing({
@@ -31,19 +12,15 @@ export function TimerRing({
   children,
 }: PropsWithChildren<{ timer: Timer; diameter: number }>): ReactNode {
   const { colors } = useTheme();
-  const strokeWidth = Math.max(4, diameter * 0.045);
-  const circle = { cx: diameter / 2, cy: diameter / 2, r: (diameter - strokeWidth) / 2, strokeWidth };
+  const fraction = useRemainingSec(timer) / Math.max(timer.durationSec, timer.remainingSec);
   return (
-    <View>
-      <Svg aria-hidden width={diameter} height={diameter}>
-        <Circle {...circle} fill="none" stroke={colors.control} />
-        <TimerArc timer={timer} circle={circle} />
-      </Svg>
-      <View style={styles.content}>{children}</View>
-    </View>
+    <ArcGauge
+      size={diameter}
+      strokeWidth={Math.max(4, diameter * 0.05)}
+      color={timer.state === 'running' ? colors.accent : colors.muted}
+      filledRange={fraction > 0 ? [0, fraction] : null}
+    >
+      {children}
+    </ArcGauge>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-});

@@ -5,14 +5,19 @@ import { TimerDigits } from './TimerDigits';
 import type { Timer } from '../../lib/clock/timer';
 import { Text } from '../Text';
 
-/** The text of a chip, such as "Eggs 4:12 +2". */
+/** The text of a chip, such as "Eggs · 4:12 +2". */
 export function TimerSummary({ timer, otherCount }: { timer: Timer; otherCount: number }): ReactNode {
   return (
     <View style={styles.summary}>
       {timer.label ? (
-        <Text weight="medium" numberOfLines={1} style={styles.label}>
-          {timer.label}
-        </Text>
+        <>
+          <Text weight="medium" numberOfLines={1} style={styles.label}>
+            {timer.label}
+          </Text>
+          <Text aria-hidden color="muted">
+            ·
+          </Text>
+        </>
       ) : null}
       <TimerDigits timer={timer} weight="medium" />
       {otherCount > 0 ? <Text color="muted">{`+${otherCount}`}</Text> : null}

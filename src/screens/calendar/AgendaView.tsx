@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { AgendaEventRow } from './AgendaEventRow';
+import { AgendaEventRow, AllDayPill } from './AgendaEventRow';
 import { CollectionsSheet } from './CollectionsSheet';
 import {
   AddEventButton,
@@ -85,7 +85,9 @@ export function AgendaView({ selectedDay, onSelectDay }: CalendarViewProps): Rea
           </Text>
         );
       case 'event':
-        return (
+        return item.entry.event.timing.isAllDay ? (
+          <AllDayPill entry={item.entry} />
+        ) : (
           <AgendaEventRow
             entry={item.entry}
             departure={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AgendaView } from './AgendaView';
 import { DAY_NUMBER_SIZE } from './DayNumber';
 import { MonthGrid } from './MonthGrid';
 import {
@@ -62,7 +63,7 @@ export function MiniMonth(props: DaySelectionProps): ReactNode {
   );
 }
 
-export function MonthView({ onOpenDay, ...selection }: CalendarViewProps): ReactNode {
+function FullMonth({ onOpenDay, ...selection }: CalendarViewProps): ReactNode {
   const { isPhone, pageSize } = useScreenLayout();
   const { fontScale } = useTheme();
   const { title, result, schedule, stepButtons } = useMonth(selection);
@@ -101,4 +102,17 @@ export function MonthView({ onOpenDay, ...selection }: CalendarViewProps): React
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexGrow: 1 } });
+/** A portrait phone has no room for titles in the grid, so it lists the events from the selected day below it. */
+export function MonthView(props: CalendarViewProps): ReactNode {
+  const { isPhone, isLandscape, gap } = useScreenLayout();
+  return isPhone && !isLandscape ? (
+    <View style={[styles.stack, { gap }]}>
+      <MiniMonth {...props} />
+      <AgendaView {...props} />
+    </View>
+  ) : (
+    <FullMonth {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ grid: { flexGrow: 1 }, stack: { flex: 1 } });

@@ -11,6 +11,7 @@ import { StateMessage } from '../../components/StateCard';
 import { Text } from '../../components/Text';
 import type { PolledResult } from '../../hooks/system/usePolledQuery';
 import { useToday } from '../../hooks/time/useToday';
+import type { DaySchedule } from '../../lib/calendar/dayEntries';
 import type { CalendarDate } from '../../lib/time/calendarDate';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
@@ -23,6 +24,10 @@ export interface DaySelectionProps {
 export interface CalendarViewProps extends DaySelectionProps {
   /** Shows the agenda from `day`. */
   onOpenDay: (day: CalendarDate) => void;
+}
+
+export interface WeekProps extends Pick<CalendarViewProps, 'onOpenDay'> {
+  schedule: DaySchedule[];
 }
 
 interface ViewCardProps extends PropsWithChildren {
@@ -91,6 +96,13 @@ export function AddEventButton({ day }: { day: CalendarDate }): ReactNode {
       onPress={() => requireChildLock(() => navigation.navigate('EventEditor', { day }))}
     />
   );
+}
+
+/** Renders nothing unless `count` is positive. */
+export function MoreEventsButton({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
+  return count > 0 ? (
+    <Button label={`+${count}`} aria-label={`${count} more events`} onPress={onPress} />
+  ) : null;
 }
 
 export function TodayButton({ selectedDay, onSelectDay }: DaySelectionProps): ReactNode {

@@ -3,6 +3,7 @@ import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { AlarmCard } from './AlarmCard';
 import { AlarmSheet } from './AlarmSheet';
+import { AlarmWeekCard } from './AlarmWeekCard';
 import { Button } from '../../components/Button';
 import { NotificationNotice } from '../../components/clock/NotificationNotice';
 import { StateCard } from '../../components/StateCard';
@@ -39,7 +40,7 @@ function NextAlarmSummary(): ReactNode {
 export function AlarmsTab(): ReactNode {
   const alarms = useAlarms();
   const openSheet = useOpenSheet();
-  const { pageSize, gap } = useScreenLayout();
+  const { isPhone, pageSize, gap } = useScreenLayout();
   const columnCount = countFittingItems(pageSize.width, MIN_CARD_WIDTH, gap);
   const cardWidth = divideLength(pageSize.width, columnCount, gap);
   const addButton = (
@@ -62,7 +63,9 @@ export function AlarmsTab(): ReactNode {
           data={alarms}
           numColumns={columnCount}
           showsVerticalScrollIndicator={false}
-          contentContainerStyle={{ gap }}
+          contentContainerStyle={[styles.growing, { gap }]}
+          ListFooterComponent={isPhone ? null : <AlarmWeekCard alarms={alarms} />}
+          ListFooterComponentStyle={styles.growing}
           columnWrapperStyle={columnCount > 1 ? { gap } : undefined}
           renderItem={({ item }) => <AlarmCard alarm={item} width={cardWidth} />}
           ListHeaderComponent={
@@ -88,4 +91,5 @@ export function AlarmsTab(): ReactNode {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.xs },
   summary: { flex: 1 },
+  growing: { flexGrow: 1 },
 });

@@ -19,6 +19,7 @@ import {
   type RecipeScale,
 } from '../../lib/recipes/scaleIngredients';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useTheme } from '../../theme/ThemeProvider';
 
 const SCALE_TABS = RECIPE_SCALES.map((value) => ({ value, label: formatScale(value) }));
 
@@ -33,6 +34,7 @@ export function IngredientChecklist({
   scale,
   onScaleChange,
 }: IngredientChecklistProps): ReactNode {
+  const { colors } = useTheme();
   const openSheet = useOpenSheet();
   const [checkedIndexes, setCheckedIndexes] = useState<number[]>([]);
   const scaledIngredients = scaleIngredients(ingredients, scale);
@@ -42,7 +44,7 @@ export function IngredientChecklist({
   const areAllChecked = checkedTitles.length === ingredients.length;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={styles.header}>
         <CardLabel icon="basket-outline" title="Ingredients" />
         <Tabs tabs={SCALE_TABS} selectedValue={scale} onSelect={onScaleChange} />
@@ -61,7 +63,7 @@ export function IngredientChecklist({
               role="checkbox"
               aria-label={isUnscaled ? `${text}, not scaled` : text}
               aria-checked={isChecked}
-              style={styles.row}
+              style={[styles.row, { borderColor: colors.hairline }]}
               onPress={() =>
                 setCheckedIndexes(
                   isChecked ? checkedIndexes.filter((other) => other !== index) : [...checkedIndexes, index],
@@ -102,6 +104,7 @@ export function IngredientChecklist({
 }
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -116,9 +119,16 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: TOUCH_TARGET_SIZE,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
   },
   text: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    marginTop: 'auto',
+    paddingTop: SPACING.md,
+  },
   action: { flexGrow: 1 },
 });

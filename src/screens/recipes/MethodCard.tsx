@@ -9,20 +9,24 @@ import { getAttribution } from '../../lib/recipes/attribution';
 import type { Recipe } from '../../lib/recipes/recipe';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 /** The steps of `recipe`, and its source and licence. */
 export function MethodCard({ recipe }: { recipe: Recipe }): ReactNode {
   const { colors } = useTheme();
+  const variant = useScreenLayout().isPhone ? 'body' : 'heading';
   const { sourceName, pageUrl, licenceName, licenceUrl } = getAttribution(recipe.id);
   return (
     <Card style={styles.card}>
       <CardLabel icon="format-list-numbered" title="Steps" />
       {recipe.steps.map((step, index) => (
         <View key={index} style={styles.step}>
-          <Text isTabular weight="semibold" color="accent" style={styles.stepNumber}>
+          <Text isTabular variant={variant} weight="semibold" color="accent" style={styles.stepNumber}>
             {index + 1}
           </Text>
-          <Text style={styles.stepText}>{step}</Text>
+          <Text variant={variant} weight="regular" style={styles.stepText}>
+            {step}
+          </Text>
         </View>
       ))}
       <View style={[styles.credit, { borderColor: colors.hairline }]}>
@@ -39,10 +43,10 @@ export function MethodCard({ recipe }: { recipe: Recipe }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.lg },
+  card: { flexGrow: 1, gap: SPACING.lg },
   step: { flexDirection: 'row', gap: SPACING.sm },
   stepNumber: { minWidth: SPACING.xl },
   stepText: { flex: 1 },
-  credit: { paddingTop: SPACING.xs, borderTopWidth: 1 },
+  credit: { marginTop: 'auto', paddingTop: SPACING.xs, borderTopWidth: 1 },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },
 });

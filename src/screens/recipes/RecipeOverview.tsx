@@ -15,6 +15,8 @@ import { formatScale, type RecipeScale } from '../../lib/recipes/scaleIngredient
 import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
+const TABLET_PHOTO_HEIGHT = 260;
+
 function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }): ReactNode {
   const { isPhone, safeSize } = useScreenLayout();
   const { title, servings, totalTime, steps } = recipe;
@@ -27,7 +29,7 @@ function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }):
     <Card style={[styles.summary, isPhone ? null : styles.row]}>
       <RecipePhoto
         listing={recipe}
-        height={isPhone ? safeSize.height / 4 : 240}
+        height={isPhone ? safeSize.height / 4 : TABLET_PHOTO_HEIGHT}
         style={isPhone ? null : styles.photo}
       />
       <View style={styles.facts}>
@@ -60,14 +62,14 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactNode {
     <View style={[styles.column, styles.row, { gap }]}>
       {isLandscape ? (
         <View style={isPhone ? styles.column : styles.wideColumn}>
-          <ScrollView contentContainerStyle={{ gap }}>
+          <ScrollView contentContainerStyle={[styles.content, { gap }]}>
             {summary}
             {method}
           </ScrollView>
         </View>
       ) : null}
       <View style={[styles.column, { gap }]}>
-        <ScrollView contentContainerStyle={{ gap }}>
+        <ScrollView contentContainerStyle={[styles.content, { gap }]}>
           {isLandscape ? null : summary}
           <IngredientChecklist ingredients={recipe.ingredients} scale={scale} onScaleChange={setScale} />
           {isLandscape ? null : method}
@@ -86,9 +88,10 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  content: { flexGrow: 1 },
   column: { flex: 1 },
   wideColumn: { flex: 1.6 },
   summary: { padding: 0 },
-  photo: { width: '48%', height: 'auto', minHeight: 240 },
+  photo: { width: '48%', height: 'auto', minHeight: TABLET_PHOTO_HEIGHT },
   facts: { flexShrink: 1, justifyContent: 'center', gap: SPACING.xs, padding: CARD_PADDING },
 });

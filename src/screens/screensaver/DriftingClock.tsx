@@ -30,8 +30,8 @@ export function DriftingClock({ tint, children }: PropsWithChildren<{ tint?: str
         style={{ ...size, left: safePadding.paddingLeft + x, top: safePadding.paddingTop + margin + y }}
       >
         <ClockFace size={{ width, height: faceHeight }} tint={tint} hasDate isCentered />
-        <View style={styles.footer} onLayout={handleFooterLayout}>
-          <View style={styles.summary}>{children}</View>
+        <View style={[styles.footer, { paddingTop: margin }]} onLayout={handleFooterLayout}>
+          <View style={[styles.summary, { marginBottom: margin }]}>{children}</View>
           <ScreensaverChips />
         </View>
       </View>
@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACING.sm,
-    paddingTop: SPACING.md,
   },
   summary: {
     width: '100%',

@@ -6,8 +6,7 @@ import { Text } from '../../components/Text';
 import { useNextAlarmTime } from '../../hooks/clock/useAlarms';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { formatDate, formatTime } from '../../lib/time/format';
-
-const NIGHT_TINT = '#FF4538';
+import { NIGHT_TINT } from '../../theme/palettes';
 
 /** A red clock on black, with the next alarm. */
 export function NightClock(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DateTimeInput } from '../../components/DateTimeInput';
-import { FieldGroup } from '../../components/FieldGroup';
+import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { SliderRow } from '../../components/SliderRow';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -9,6 +9,9 @@ import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings
 import { DIM_LEVEL_RANGE } from '../../lib/settings/screenSettings';
 import { formatPercentage } from '../../lib/text';
 import { getTimeOfDay, parseTimeOfDay } from '../../lib/time/timeOfDay';
+import { ScreensaverPreview } from './ScreensaverPreview';
+import { NIGHT_TINT } from '../../theme/palettes';
+import { DimOverlay } from '../screensaver/DimOverlay';
 
 export function NightSection(): ReactNode {
   const settings = useScreenSettings();
@@ -30,22 +33,32 @@ export function NightSection(): ReactNode {
   );
 
   return (
-    <FieldGroup title="Dim at night" footer={footer}>
-      {renderTimeRow('From', 'dimStart')}
-      {renderTimeRow('Until', 'dimEnd')}
-      <SliderRow
-        label="Brightness"
-        {...DIM_LEVEL_RANGE}
-        value={settings.dimLevel}
-        formatValue={formatPercentage}
-        onChange={(dimLevel) => updateSettings({ dimLevel })}
-      />
-      <ToggleRow
-        label="Red night clock"
-        detail="On black, with your next alarm"
-        isOn={settings.hasNightClock}
-        onChange={(hasNightClock) => updateSettings({ hasNightClock })}
-      />
-    </FieldGroup>
+    <>
+      <FieldSection title="Preview">
+        <ScreensaverPreview
+          saverType={settings.hasNightClock ? 'clock' : settings.saverType}
+          tint={settings.hasNightClock ? NIGHT_TINT : undefined}
+        >
+          <DimOverlay />
+        </ScreensaverPreview>
+      </FieldSection>
+      <FieldGroup title="Dim at night" footer={footer}>
+        {renderTimeRow('From', 'dimStart')}
+        {renderTimeRow('Until', 'dimEnd')}
+        <SliderRow
+          label="Brightness"
+          {...DIM_LEVEL_RANGE}
+          value={settings.dimLevel}
+          formatValue={formatPercentage}
+          onChange={(dimLevel) => updateSettings({ dimLevel })}
+        />
+        <ToggleRow
+          label="Red night clock"
+          detail="On black, with your next alarm"
+          isOn={settings.hasNightClock}
+          onChange={(hasNightClock) => updateSettings({ hasNightClock })}
+        />
+      </FieldGroup>
+    </>
   );
 }

@@ -1,32 +1,39 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { FieldGroup } from '../../components/FieldGroup';
-import { ChoiceRow } from '../../components/FieldRow';
-import { IconDisc } from '../../components/IconDisc';
+import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { AlbumRow, SlideIntervalRow } from '../../components/photos/settingRows';
 import { SliderRow } from '../../components/SliderRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { IDLE_MIN_RANGE } from '../../lib/settings/screenSettings';
+import { PreviewOption } from './PreviewOption';
+import { ScreensaverPreview } from './ScreensaverPreview';
+
+const SAVER_OPTIONS = [
+  { value: 'clock', label: 'Clock' },
+  { value: 'photos', label: 'Photos' },
+] as const;
 
 export function ScreensaverSection(): ReactNode {
   const { saverType, idleMin } = useScreenSettings();
   const updateSettings = useUpdateScreenSettings();
   return (
     <>
-      <FieldGroup title="Show">
-        <ChoiceRow
-          label="Clock"
-          leading={<IconDisc icon="clock-outline" fill="orange" />}
-          isSelected={saverType === 'clock'}
-          onPress={() => updateSettings({ saverType: 'clock' })}
-        />
-        <ChoiceRow
-          label="Photos"
-          leading={<IconDisc icon="image" fill="pink" />}
-          isSelected={saverType === 'photos'}
-          onPress={() => updateSettings({ saverType: 'photos' })}
-        />
-      </FieldGroup>
+      <FieldSection title="Show">
+        <View role="radiogroup" aria-label="Screensaver" style={styles.options}>
+          {SAVER_OPTIONS.map(({ value, label }) => (
+            <PreviewOption
+              key={value}
+              label={label}
+              width="50%"
+              isSelected={saverType === value}
+              onPress={() => updateSettings({ saverType: value })}
+            >
+              <ScreensaverPreview saverType={value} />
+            </PreviewOption>
+          ))}
+        </View>
+      </FieldSection>
       {saverType === 'photos' ? (
         <FieldGroup
           title="Slideshow"
@@ -48,3 +55,5 @@ export function ScreensaverSection(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({ options: { flexDirection: 'row' } });

@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useNow } from '../../hooks/time/useNow';
 import { THEME_IDS, type ThemeId } from '../../lib/appearance/appearance';
 import { getClockParts } from '../../lib/time/format';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { THEME_DEFINITIONS } from '../../theme/themes';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { PREVIEW_RADIUS, PreviewOption } from './PreviewOption';
 
 function LandscapeIllustration(): ReactNode {
   return (
@@ -32,7 +32,7 @@ function ThemePreview(): ReactNode {
   const { hours, minutes } = getClockParts(useNow(), useLocale());
   const cardStyle = { backgroundColor: scheme === 'light' ? colors.card : colors.control };
   return (
-    <LinearGradient aria-hidden colors={gradient} style={[styles.preview, { borderColor: colors.control }]}>
+    <LinearGradient colors={gradient} style={[styles.preview, { borderColor: colors.control }]}>
       {background === 'photo' ? <LandscapeIllustration /> : null}
       <Text variant="numeral" size={isPhone ? 30 : 40}>{`${hours}:${minutes}`}</Text>
       <View style={styles.cards}>
@@ -50,7 +50,7 @@ interface ThemePickerProps {
 }
 
 export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): ReactNode {
-  const { colors, accentName } = useTheme();
+  const { accentName } = useTheme();
   const { isLandscape } = useScreenLayout();
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.picker}>
@@ -58,23 +58,17 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
         const isSelected = themeId === selectedThemeId;
         const { name } = THEME_DEFINITIONS[themeId];
         return (
-          <Touchable
+          <PreviewOption
             key={themeId}
-            role="radio"
-            aria-label={name}
-            aria-checked={isSelected}
-            style={{ width: isLandscape ? '33.33%' : '50%' }}
+            label={name}
+            width={isLandscape ? '33.33%' : '50%'}
+            isSelected={isSelected}
             onPress={() => onSelect(themeId)}
           >
-            <View style={[styles.ring, { borderColor: isSelected ? colors.accent : 'transparent' }]}>
-              <ThemeProvider themeId={themeId} accentName={isSelected ? accentName : null} fontScale={1}>
-                <ThemePreview />
-              </ThemeProvider>
-            </View>
-            <Text variant="detail" weight="medium" align="center">
-              {name}
-            </Text>
-          </Touchable>
+            <ThemeProvider themeId={themeId} accentName={isSelected ? accentName : null} fontScale={1}>
+              <ThemePreview />
+            </ThemeProvider>
+          </PreviewOption>
         );
       })}
     </View>
@@ -83,13 +77,12 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
 
 const styles = StyleSheet.create({
   picker: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  ring: { marginBottom: 2, padding: 3, borderWidth: 3, borderRadius: RADIUS.card },
   preview: {
     justifyContent: 'space-between',
     aspectRatio: 1.57,
     padding: SPACING.md,
     borderWidth: 1,
-    borderRadius: RADIUS.card - 6,
+    borderRadius: PREVIEW_RADIUS,
     overflow: 'hidden',
   },
   cards: { flexDirection: 'row', gap: 6, height: '40%' },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { arrangeForPortraitPhone } from './portraitPhoneLayout';
 import { WidgetTile } from './WidgetTile';
 import { sortInReadingOrder } from '../../lib/layout/grid';
 import { createGridGeometry, getRectFrame } from '../../lib/layout/gridGeometry';
@@ -21,7 +22,7 @@ export function WidgetGrid({ layout }: { layout: Layout }): ReactNode {
     ));
   }
 
-  const items = reflowLayout(layout, {
+  const items = reflowLayout(isLandscape ? layout : arrangeForPortraitPhone(layout), {
     columnCount: isLandscape ? 4 : 2,
     width: pageSize.width,
     maxRowHeight: pageSize.height,

@@ -21,6 +21,13 @@ test('the calendar widget drops an event once it has ended', async () => {
   expect(screen.queryByText('School drop-off')).not.toBeOnTheScreen();
 });
 
+test('a small calendar widget shows timed events in place of all-day ones', async () => {
+  await renderWidget('calendar');
+
+  expect(screen.getByTestId('widget-calendar')).toHaveTextContent(/School drop-off.*Dentist/);
+  expect(screen.queryByText('Recycling day')).not.toBeOnTheScreen();
+});
+
 test('the reminders widget adds to the list in its options', async () => {
   await renderWidget('reminders', { size: [4, 4], config: { listId: 'shopping' } });
 

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useComingWeek } from '../../hooks/calendar/useSchedule';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useNow } from '../../hooks/time/useNow';
-import { hasEnded, listDistinctEntries } from '../../lib/calendar/dayEntries';
+import { hasEnded, listDistinctEntries, type DayEntry } from '../../lib/calendar/dayEntries';
 import { describeDay } from '../../lib/calendar/descriptions';
 import { getCalendarDate } from '../../lib/time/calendarDate';
 import { AREA_ACCENTS } from '../../theme/palettes';
@@ -15,6 +15,13 @@ import { defineWidget, type WidgetProps } from '../defineWidget';
 import { getListCapacity, WidgetList } from '../WidgetList';
 import { WidgetNotice } from '../WidgetNotice';
 import { WidgetPlaceholder } from '../WidgetPlaceholder';
+
+/** Returns up to `capacity` entries in order. The first day's all-day entries give way to its timed ones. */
+function selectEntries(entries: DayEntry[], capacity: number): DayEntry[] {
+  const timedEntries = entries.filter(({ day, event }) => day === entries[0]?.day && !event.timing.isAllDay);
+  const selectedEntries = [...new Set([...timedEntries, ...entries])].slice(0, capacity);
+  return entries.filter((entry) => selectedEntries.includes(entry));
+}
 
 function CalendarWidget({ size }: WidgetProps): ReactNode {
   const schedule = useComingWeek();
@@ -48,7 +55,7 @@ function CalendarWidget({ size }: WidgetProps): ReactNode {
       rowHeight={rowHeight}
       accessory={hiddenCount > 0 ? <Text variant="caption" color="muted">{`+${hiddenCount}`}</Text> : null}
     >
-      {entries.slice(0, capacity).map((entry) => (
+      {selectEntries(entries, capacity).map((entry) => (
         <EventSummary
           key={entry.key}
           entry={entry}

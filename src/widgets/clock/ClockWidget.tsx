@@ -12,7 +12,7 @@ const configSchema = z.object({ hasDate: z.boolean().default(true) });
 type ClockConfig = z.infer<typeof configSchema>;
 
 function ClockWidget({ config, size }: WidgetProps<ClockConfig>): ReactNode {
-  const padding = Math.min(size.width, size.height, 140) * 0.1;
+  const padding = Math.min(size.width, size.height, 140) * 0.05;
   return (
     <View style={{ padding }}>
       <ClockFace

@@ -25,7 +25,7 @@ export function DigitalFace({
   const { hours, minutes, period } = getClockParts(now, locale);
 
   const isStacked = height > width * 1.2;
-  const dateSize = clampNumber(Math.min(height * 0.11, width / FULL_DATE_WIDTH), 13, 40);
+  const dateSize = clampNumber(Math.min(8 + height * 0.075, width / FULL_DATE_WIDTH), 13, 40);
   const smallLineCount = Number(hasDate) + Number(isStacked && period !== null);
   const timeHeight = height - smallLineCount * dateSize * 1.3;
   const timeSize = isStacked

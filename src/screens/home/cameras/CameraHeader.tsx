@@ -22,7 +22,7 @@ import {
 import { DISC_COLORS, WHITE } from '../../../theme/palettes';
 import { SPACING } from '../../../theme/tokens';
 import { useScreenLayout } from '../../../theme/useScreenLayout';
-import { ArcGauge } from '../ArcGauge';
+import { ArcGauge } from '../../../components/ArcGauge';
 
 const COUNTDOWN_SEC = CAMERA_TIMEOUTS_MS.doorbell / SECOND_MS;
 
@@ -47,8 +47,7 @@ function Countdown(): ReactNode {
         size={52}
         strokeWidth={4}
         color={WHITE}
-        startAngle={-90}
-        sweepAngle={360}
+
         filledRange={[0, shownSec / COUNTDOWN_SEC]}
       >
         <Text size={17} weight="semibold" isTabular>
@@ -73,7 +72,7 @@ export function CameraHeader({ view, accessory, isLive }: CameraHeaderProps): Re
   const homeName = homes.length > 1 ? homes.find(({ id }) => id === accessory?.homeId)?.name : undefined;
   const details = title
     ? [accessory?.name, formatShortTime(new Date(view.openedAt), locale)]
-    : [accessory?.room];
+    : [accessory?.room === accessory?.name ? 'Camera' : accessory?.room];
 
   return (
     <View style={styles.header}>

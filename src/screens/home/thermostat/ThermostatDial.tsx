@@ -14,7 +14,7 @@ import {
 import { clampNumber } from '../../../lib/math';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
-import { ArcGauge } from '../ArcGauge';
+import { ArcGauge } from '../../../components/ArcGauge';
 import type { ControlProps } from '../details/controlProps';
 
 interface ThermostatDialProps extends Omit<ControlProps, 'onChange'> {

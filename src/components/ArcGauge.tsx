@@ -2,29 +2,30 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { applyOpacity, WHITE } from '../../theme/palettes';
+import { useTheme } from '../theme/ThemeProvider';
 
 interface ArcGaugeProps extends PropsWithChildren {
   size: number;
   strokeWidth: number;
   color: string;
   /** Where the track starts, in degrees clockwise from three o'clock. */
-  startAngle: number;
-  sweepAngle: number;
+  startAngle?: number;
+  sweepAngle?: number;
   /** The start and end of the coloured part, as fractions of the track. */
   filledRange: readonly [number, number] | null;
 }
 
-/** A circular track for a dark background, with `children` at its centre. */
+/** A circular track with `children` at its centre. By default it is a whole ring that starts at the top. */
 export function ArcGauge({
   size,
   strokeWidth,
   color,
-  startAngle,
-  sweepAngle,
+  startAngle = 270,
+  sweepAngle = 360,
   filledRange,
   children,
 }: ArcGaugeProps): ReactNode {
+  const { colors } = useTheme();
   const center = size / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
@@ -45,8 +46,8 @@ export function ArcGauge({
 
   return (
     <View style={{ width: size, height: size }}>
-      <Svg width={size} height={size}>
-        {renderArc([0, 1], applyOpacity(WHITE, 0.14))}
+      <Svg aria-hidden width={size} height={size}>
+        {renderArc([0, 1], colors.control)}
         {filledRange ? renderArc(filledRange, color) : null}
       </Svg>
       <View style={styles.content}>{children}</View>

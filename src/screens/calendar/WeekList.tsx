@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { EventBlock } from './EventBlock';
+import { MoreEventsButton, type WeekProps } from './viewParts';
+import { WeekdayButton } from './WeekdayButton';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../theme/ThemeProvider';
+import { SPACING } from '../../theme/tokens';
+
+const MAX_BLOCK_COUNT = 7;
+
+/** A week as one row for each day. */
+export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.week}>
+      {schedule.map(({ day, entries }) => (
+        <View key={day} style={[styles.day, { borderColor: colors.hairline }]}>
+          <WeekdayButton day={day} direction="column" onOpenDay={onOpenDay} />
+          <View style={styles.blocks}>
+            {entries.length === 0 ? (
+              <Text variant="detail" color="muted">
+                Nothing planned
+              </Text>
+            ) : null}
+            {entries.slice(0, MAX_BLOCK_COUNT).map((entry) => (
+              <EventBlock key={entry.key} entry={entry} titleLineCount={2} isCompact={false} />
+            ))}
+            <MoreEventsButton count={entries.length - MAX_BLOCK_COUNT} onPress={() => onOpenDay(day)} />
+          </View>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexGrow: 1 },
+  day: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+  },
+  blocks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
