@@ -26,7 +26,8 @@ export function ArcGauge({
   children,
 }: ArcGaugeProps): ReactNode {
   const { colors } = useTheme();
-  const center = size / 2;
+  // Svg truncates a fractional size, which would clip the track.
+  const center = Math.floor(size) / 2;
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
 

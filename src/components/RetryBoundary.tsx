@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { Button } from './Button';
+import { RetryButton } from './RetryButton';
 import { StateCard } from './StateCard';
 import { useIsVisible } from '../hooks/ui/visibility';
 import { MINUTE_MS } from '../lib/time/durations';
@@ -46,7 +46,7 @@ export function RenderErrorCard({ onRetry }: FallbackProps): ReactNode {
       title="Something went wrong"
       message="This screen couldn’t be shown. Everything you saved is safe."
     >
-      <Button label="Try again" variant="primary" onPress={onRetry} />
+      <RetryButton onPress={onRetry} />
     </StateCard>
   );
 }

@@ -1,11 +1,13 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { Entrance } from './Entrance';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 import { useBackButton } from '../hooks/system/useBackButton';
-import { useCloseSheet } from '../hooks/ui/useSheets';
+import { SheetIdContext, useCloseSheet } from '../hooks/ui/useSheets';
+import { useSession } from '../store/appState';
 import { applyOpacity, BLACK } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
 import { CARD_PADDING, RADIUS, SPACING } from '../theme/tokens';
@@ -30,6 +32,10 @@ export function Sheet({
   const { colors } = useTheme();
   const { isPhone, safePadding, margin } = useScreenLayout();
   const closeSheet = useCloseSheet();
+  const sheetId = use(SheetIdContext);
+  const isCovered = useStore(useSession().sheets, (sheets) =>
+    sheets.slice(0, -1).some(({ id }) => id === sheetId),
+  );
   useBackButton(closeSheet);
 
   const panelStyle: ViewStyle = {
@@ -54,6 +60,7 @@ export function Sheet({
         style={[
           styles.container,
           { justifyContent: isPhone ? 'flex-end' : 'center', paddingHorizontal: sidePadding },
+          isCovered ? styles.covered : null,
         ]}
       >
         <Entrance
@@ -86,6 +93,7 @@ export function Sheet({
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: applyOpacity(BLACK, 0.55) },
   container: { flex: 1, alignItems: 'center' },
+  covered: { opacity: 0 },
   panel: { flexShrink: 1, width: '100%', borderWidth: 1, borderRadius: RADIUS.card + 4, overflow: 'hidden' },
   phonePanel: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   titleBar: { paddingHorizontal: CARD_PADDING, paddingTop: SPACING.xs },

@@ -15,13 +15,20 @@ interface StateProps extends PropsWithChildren {
 }
 
 /** An empty, no-access or failed state inside a card or sheet. `children` are its buttons. */
-export function StateMessage({ icon, title, message, children }: StateProps): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
+export function StateMessage({
+  icon,
+  title,
+  message,
+  isLarge = false,
+  children,
+}: StateProps & { isLarge?: boolean }): ReactNode {
+  const { isLandscapePhone } = useScreenLayout();
+  const discSize = isLarge ? 104 : 76;
   return (
     <View style={styles.message}>
-      <IconDisc icon={icon} size={isPhone && isLandscape ? 56 : 76} />
+      <IconDisc icon={icon} size={isLandscapePhone ? 56 : discSize} />
       <View style={styles.text}>
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant={isLarge ? 'title' : 'heading'} align="center">
           {title}
         </Text>
         <Text color="muted" align="center">
@@ -35,10 +42,11 @@ export function StateMessage({ icon, title, message, children }: StateProps): Re
 
 /** A `StateMessage` on a card that fills its parent. */
 export function StateCard(props: StateProps): ReactNode {
+  const { isPhone } = useScreenLayout();
   return (
     <Card style={styles.card}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.scrollContent}>
-        <StateMessage {...props} />
+        <StateMessage isLarge={!isPhone} {...props} />
       </ScrollView>
     </Card>
   );
@@ -48,7 +56,7 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   scrollContent: { flexGrow: 1 },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: CARD_PADDING },
-  text: { gap: 6, width: '100%', maxWidth: 400 },
+  text: { gap: 6, width: '100%', maxWidth: 440 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

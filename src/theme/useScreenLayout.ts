@@ -9,6 +9,8 @@ const MIN_TABLET_SIDE = 600;
 export interface ScreenLayout {
   isPhone: boolean;
   isLandscape: boolean;
+  isPortraitPhone: boolean;
+  isLandscapePhone: boolean;
   /** Whether the widget grid is drawn as 8 columns and 12 rows. */
   isGridTransposed: boolean;
   margin: number;
@@ -26,6 +28,7 @@ export function useScreenLayout(): ScreenLayout {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isPhone = Math.min(width, height) < MIN_TABLET_SIDE;
+  const isLandscape = width > height;
   const margin = isPhone ? 14 : 24;
   const paddingLeft = Math.max(margin, insets.left);
   const paddingRight = Math.max(margin, insets.right);
@@ -33,8 +36,10 @@ export function useScreenLayout(): ScreenLayout {
 
   return {
     isPhone,
-    isLandscape: width > height,
-    isGridTransposed: !isPhone && width <= height,
+    isLandscape,
+    isPortraitPhone: isPhone && !isLandscape,
+    isLandscapePhone: isPhone && isLandscape,
+    isGridTransposed: !isPhone && !isLandscape,
     margin,
     gap: isPhone ? 12 : 14,
     windowSize: { width, height },

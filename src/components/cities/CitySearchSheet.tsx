@@ -4,10 +4,10 @@ import { useCitySearchQuery } from '../../hooks/cities/useCitySearchQuery';
 import { useSearchQuery } from '../../hooks/ui/useSearchQuery';
 import { useCloseSheet } from '../../hooks/ui/useSheets';
 import type { City } from '../../lib/cities/city';
-import { Button } from '../Button';
 import { FieldGroup } from '../FieldGroup';
 import { FieldRow } from '../FieldRow';
 import { IconDisc } from '../IconDisc';
+import { RetryButton } from '../RetryButton';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { SkeletonRows } from '../Skeleton';
@@ -31,7 +31,7 @@ function CityResults({ query, onSelect }: CitySearchProps & { query: string }): 
         title="Can’t search right now"
         message="Finding a city needs an internet connection."
       >
-        <Button label="Try again" variant="primary" onPress={() => void refetch()} />
+        <RetryButton onPress={() => void refetch()} />
       </StateMessage>
     );
   }

@@ -17,20 +17,19 @@ import { Touchable } from '../Touchable';
 export function HeaderTimerChip(): ReactNode {
   const timers = useRunningTimers();
   const { colors, accents } = useTheme();
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone } = useScreenLayout();
   const openSheet = useOpenSheet();
   const [timer] = timers;
   if (!timer) return null;
 
-  const isCompact = isPhone && !isLandscape;
   return (
     <Touchable
       aria-label={`Show timers, ${timers.length} running`}
-      style={[styles.chip, isCompact ? styles.compactChip : null, { backgroundColor: colors.control }]}
+      style={[styles.chip, isPortraitPhone ? styles.compactChip : null, { backgroundColor: colors.control }]}
       onPress={() => openSheet(<TimerListSheet />)}
     >
-      <Icon name="timer-outline" size={isCompact ? 16 : 20} tint={accents[AREA_ACCENTS.clock]} />
-      {isCompact ? (
+      <Icon name="timer-outline" size={isPortraitPhone ? 16 : 20} tint={accents[AREA_ACCENTS.clock]} />
+      {isPortraitPhone ? (
         <TimerDigits timer={timer} weight="medium" size={15} />
       ) : (
         <TimerSummary timer={timer} otherCount={timers.length - 1} />

@@ -6,9 +6,9 @@ import { useScreenLayout } from '../../theme/useScreenLayout';
 import { Sheet } from '../Sheet';
 
 export function NewTimerSheet({ initialLabel }: { initialLabel?: string }): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isLandscapePhone } = useScreenLayout();
   const closeSheet = useCloseSheet();
-  const isWide = isPhone && isLandscape;
+  const isWide = isLandscapePhone;
   return (
     <Sheet title="New timer" isWide={isWide}>
       <TimerForm initialLabel={initialLabel} isWide={isWide} onStarted={closeSheet} />

@@ -6,10 +6,9 @@ import { useShowToast } from '../../hooks/ui/useShowToast';
 import type { PageId } from '../../lib/pages/pageIds';
 import { hasAccess, type PermissionName } from '../../lib/permissions/access';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { useChildLockGuard } from '../pin/usePinGuards';
-import { SkeletonRows } from '../Skeleton';
+import { PageSkeleton } from '../Skeleton';
 import { StateCard } from '../StateCard';
 
 interface AccessGateProps extends PropsWithChildren {
@@ -54,11 +53,7 @@ export function AccessGate({
 
   if (hasAccess(status)) return children;
   if (status === undefined) {
-    return (
-      <Card>
-        <SkeletonRows rowCount={3} />
-      </Card>
-    );
+    return <PageSkeleton />;
   }
   if (status === 'unsupported') {
     return (

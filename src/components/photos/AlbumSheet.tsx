@@ -14,6 +14,7 @@ import { formatPhotoCount } from '../../lib/photos/photoText';
 import { CARD_PADDING } from '../../theme/tokens';
 import { Button } from '../Button';
 import { ChoiceRow } from '../FieldRow';
+import { RetryButton } from '../RetryButton';
 import { Sheet } from '../Sheet';
 import { SkeletonRows } from '../Skeleton';
 import { StateMessage } from '../StateCard';
@@ -53,7 +54,7 @@ function AlbumChoices(): ReactNode {
   if (albums.isError) {
     return (
       <StateMessage {...READ_FAILURE_STATE}>
-        <Button label="Try again" variant="primary" onPress={albums.retryRequest} />
+        <RetryButton onPress={albums.retryRequest} />
       </StateMessage>
     );
   }

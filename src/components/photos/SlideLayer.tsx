@@ -12,7 +12,6 @@ import { BLACK } from '../../theme/palettes';
 const FADE_DURATION_MS = 1200;
 const FILL_SIDE = 160;
 const FILL_BLUR_RADIUS = 8;
-const FILL_OPACITY = 0.88;
 /** Moves the transparent edge of the blur outside the layer. */
 const FILL_OVERSCAN = 1.3;
 
@@ -23,7 +22,7 @@ function getFillStyle(photo: Size, bounds: Size): ViewStyle {
   const height = width / aspectRatio;
   const scaleX = (FILL_OVERSCAN * bounds.width) / width;
   const scaleY = (FILL_OVERSCAN * bounds.height) / height;
-  return { width, height, opacity: FILL_OPACITY, transform: [{ scaleX }, { scaleY }] };
+  return { width, height, transform: [{ scaleX }, { scaleY }] };
 }
 
 interface SlideLayerProps {

@@ -83,6 +83,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: 6,
   },
   pillTitle: { flexShrink: 1 },
   pill: {

@@ -19,11 +19,18 @@ interface EventBlockProps {
   titleLineCount: number;
   /** Uses the smallest text, for a narrow column. */
   isCompact: boolean;
+  hasTime?: boolean;
   style?: ViewStyle;
 }
 
 /** An event of the week view, on a tint of its calendar's colour. */
-export function EventBlock({ entry, titleLineCount, isCompact, style }: EventBlockProps): ReactNode {
+export function EventBlock({
+  entry,
+  titleLineCount,
+  isCompact,
+  hasTime = true,
+  style,
+}: EventBlockProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
   const entryColors = getEntryColors(entry);
@@ -37,9 +44,11 @@ export function EventBlock({ entry, titleLineCount, isCompact, style }: EventBlo
         <Text variant={isCompact ? 'caption' : 'detail'} weight="semibold" numberOfLines={titleLineCount}>
           {getDisplayTitle(entry.event)}
         </Text>
-        <Text variant="caption" weight="regular" numberOfLines={1}>
-          {describeEntryTime(entry, locale)}
-        </Text>
+        {hasTime ? (
+          <Text variant="caption" weight="regular" numberOfLines={1}>
+            {describeEntryTime(entry, locale)}
+          </Text>
+        ) : null}
       </View>
     </EventButton>
   );

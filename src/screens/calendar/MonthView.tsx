@@ -104,8 +104,8 @@ function FullMonth({ onOpenDay, ...selection }: CalendarViewProps): ReactNode {
 
 /** A portrait phone has no room for titles in the grid, so it lists the events from the selected day below it. */
 export function MonthView(props: CalendarViewProps): ReactNode {
-  const { isPhone, isLandscape, gap } = useScreenLayout();
-  return isPhone && !isLandscape ? (
+  const { isPortraitPhone, gap } = useScreenLayout();
+  return isPortraitPhone ? (
     <View style={[styles.stack, { gap }]}>
       <MiniMonth {...props} />
       <AgendaView {...props} />

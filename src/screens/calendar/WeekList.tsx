@@ -25,7 +25,13 @@ export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
               </Text>
             ) : null}
             {entries.slice(0, MAX_BLOCK_COUNT).map((entry) => (
-              <EventBlock key={entry.key} entry={entry} titleLineCount={2} isCompact={false} />
+              <EventBlock
+                key={entry.key}
+                entry={entry}
+                titleLineCount={2}
+                isCompact={false}
+                style={styles.block}
+              />
             ))}
             <MoreEventsButton count={entries.length - MAX_BLOCK_COUNT} onPress={() => onOpenDay(day)} />
           </View>
@@ -40,10 +46,11 @@ const styles = StyleSheet.create({
   day: {
     flexGrow: 1,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
   },
-  blocks: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  block: { flexGrow: 1, maxWidth: 300, flexShrink: 1 },
+  blocks: { flex: 1, alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

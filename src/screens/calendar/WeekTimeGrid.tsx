@@ -14,6 +14,7 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { formatHour, formatTime } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const MIN_HOUR_HEIGHT = 30;
 const HOUR_LABEL_WIDTH = 48;
@@ -53,6 +54,7 @@ function CurrentTimeLine({ hours, hourHeight }: TimeScale): ReactNode {
 /** A week as seven columns against the hours of the day, under a row of all-day events. */
 export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
   const { colors, fontScale } = useTheme();
+  const { isLandscape } = useScreenLayout();
   const today = useToday();
   const [viewportSize, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
   const hours = getVisibleHours(schedule.flatMap(({ entries }) => entries));
@@ -74,7 +76,13 @@ export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
           <View key={day} style={styles.dayHeader}>
             <WeekdayButton day={day} direction="row" onOpenDay={onOpenDay} />
             {allDayEntries.map((entry) => (
-              <EventBlock key={entry.key} isCompact entry={entry} titleLineCount={1} />
+              <EventBlock
+                key={entry.key}
+                isCompact
+                entry={entry}
+                hasTime={isLandscape}
+                titleLineCount={isLandscape ? 1 : 2}
+              />
             ))}
             <MoreEventsButton count={hiddenCount} onPress={() => onOpenDay(day)} />
           </View>
@@ -88,12 +96,15 @@ export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
               <View key={day} style={[styles.dayColumn, { borderColor: colors.hairline }]}>
                 {blocks.map(({ entry, start, end, laneIndex, laneCount }) => {
                   const height = (end - start) * hourHeight;
+                  const lineCount = Math.max(2, Math.floor((height - 2 * BLOCK_PADDING) / lineHeight));
+                  const hasTime = isLandscape && laneCount === 1;
                   return (
                     <EventBlock
+                      hasTime={hasTime}
                       key={entry.key}
                       isCompact
                       entry={entry}
-                      titleLineCount={Math.max(1, Math.floor((height - 2 * BLOCK_PADDING) / lineHeight) - 1)}
+                      titleLineCount={lineCount - Number(hasTime)}
                       style={{
                         position: 'absolute',
                         top: (start - hours.start) * hourHeight,

@@ -1,7 +1,7 @@
 import type { DayEntry } from '../../lib/calendar/dayEntries';
 
 const HOURS_PER_DAY = 24;
-const DEFAULT_HOURS: HourRange = { start: 8, end: 20 };
+const DEFAULT_HOURS: HourRange = { start: 7, end: 20 };
 const MAX_LANE_COUNT = 2;
 
 /** Wall-clock hours of one day, from 0 to 24. */

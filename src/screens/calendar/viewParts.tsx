@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { useChildLockGuard } from '../../components/pin/usePinGuards';
+import { RetryButton } from '../../components/RetryButton';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateCard';
 import { Text } from '../../components/Text';
@@ -76,7 +77,7 @@ export function ResultPlaceholder({
         title={`Can’t read your ${subject}`}
         message="Sconce will keep trying. Check its access in Settings if this lasts."
       >
-        <Button label="Try again" variant="primary" onPress={result.retryRequest} />
+        <RetryButton onPress={result.retryRequest} />
       </StateMessage>
     </ScrollView>
   );

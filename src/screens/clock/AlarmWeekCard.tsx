@@ -12,7 +12,7 @@ import { createDayRange, getCalendarDate, listDays, parseCalendarDate } from '..
 import { formatDate, formatShortTime } from '../../lib/time/format';
 import { getTintColor } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
-import { SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const DAY_COUNT = 7;
@@ -36,6 +36,7 @@ export function AlarmWeekCard({ alarms }: { alarms: StoredAlarm[] }): ReactNode 
   const { isLandscape } = useScreenLayout();
   const locale = useLocale();
   const now = useNow();
+  const align = isLandscape ? 'center' : 'left';
   const rings = listComingRings(alarms, now);
 
   return (
@@ -50,7 +51,7 @@ export function AlarmWeekCard({ alarms }: { alarms: StoredAlarm[] }): ReactNode 
               key={day}
               style={[isLandscape ? styles.dayColumn : styles.dayRow, { borderColor: colors.hairline }]}
             >
-              <Text weight="semibold" style={styles.dayName}>
+              <Text weight="semibold" align={align} style={styles.dayName}>
                 {dayIndex === 0 ? 'Today' : formatDate(parseCalendarDate(day), 'shortWeekday', locale)}
               </Text>
               {dayRings.slice(0, MAX_DAILY_RING_COUNT).map(({ alarm, time }) => (
@@ -59,16 +60,23 @@ export function AlarmWeekCard({ alarms }: { alarms: StoredAlarm[] }): ReactNode 
                   accessible
                   style={[styles.ring, { backgroundColor: getTintColor(colors.accent, scheme) }]}
                 >
-                  <Text variant="heading" color="accent" numberOfLines={1}>
+                  <Text
+                    variant="title"
+                    size={locale.uses24HourClock ? 28 : 21}
+                    weight="medium"
+                    align={align}
+                    color="accent"
+                    numberOfLines={1}
+                  >
                     {formatShortTime(time, locale)}
                   </Text>
-                  <Text variant="caption" numberOfLines={1}>
+                  <Text variant="detail" align={align} numberOfLines={1}>
                     {getAlarmTitle(alarm)}
                   </Text>
                 </View>
               ))}
               {dayRings.length === 0 || hiddenCount > 0 ? (
-                <Text variant="detail" color="muted">
+                <Text variant="detail" color="muted" align={align}>
                   {hiddenCount > 0 ? `+${hiddenCount}` : 'No alarm'}
                 </Text>
               ) : null}
@@ -82,9 +90,16 @@ export function AlarmWeekCard({ alarms }: { alarms: StoredAlarm[] }): ReactNode 
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.md },
-  days: { flexGrow: 1, columnGap: SPACING.md },
+  days: { flexGrow: 1, columnGap: SPACING.sm },
   row: { flexDirection: 'row' },
-  dayColumn: { flex: 1, gap: SPACING.sm, paddingTop: SPACING.md, borderTopWidth: 1 },
+  dayColumn: {
+    flex: 1,
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    paddingTop: SPACING.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.tile,
+  },
   dayRow: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -96,7 +111,7 @@ const styles = StyleSheet.create({
   dayName: { minWidth: 84 },
   ring: {
     flexShrink: 1,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: SPACING.md,
   },

@@ -6,6 +6,7 @@ import { AlarmSheet } from './AlarmSheet';
 import { AlarmWeekCard } from './AlarmWeekCard';
 import { Button } from '../../components/Button';
 import { NotificationNotice } from '../../components/clock/NotificationNotice';
+import { IconButton } from '../../components/IconButton';
 import { StateCard } from '../../components/StateCard';
 import { Text } from '../../components/Text';
 import { useAlarms, useNextAlarmTime } from '../../hooks/clock/useAlarms';
@@ -40,11 +41,12 @@ function NextAlarmSummary(): ReactNode {
 export function AlarmsTab(): ReactNode {
   const alarms = useAlarms();
   const openSheet = useOpenSheet();
-  const { isPhone, pageSize, gap } = useScreenLayout();
+  const { isPhone, isPortraitPhone, pageSize, gap } = useScreenLayout();
   const columnCount = countFittingItems(pageSize.width, MIN_CARD_WIDTH, gap);
   const cardWidth = divideLength(pageSize.width, columnCount, gap);
+  const AddButton = isPortraitPhone && alarms.length > 0 ? IconButton : Button;
   const addButton = (
-    <Button label="Add alarm" icon="plus" variant="primary" onPress={() => openSheet(<AlarmSheet />)} />
+    <AddButton label="Add alarm" icon="plus" variant="primary" onPress={() => openSheet(<AlarmSheet />)} />
   );
 
   return (

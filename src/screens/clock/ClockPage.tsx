@@ -33,11 +33,11 @@ const TAB_CONTENTS: Record<ClockTabId, ComponentType> = {
 export function ClockPage(): ReactNode {
   const { selectedClockTabId } = useSession();
   const tabId = useStore(selectedClockTabId);
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone } = useScreenLayout();
   const Content = TAB_CONTENTS[tabId];
   // Five labels do not fit a portrait phone, so its unselected tabs show icons.
   const tabs = TABS.map(({ value, label, icon }) =>
-    isPhone && !isLandscape && value !== tabId
+    isPortraitPhone && value !== tabId
       ? { value, icon, label: '', 'aria-label': label, style: styles.iconTab }
       : { value, label },
   );

@@ -45,19 +45,18 @@ function FaceOption({ faceId, size }: { faceId: ClockFaceId; size: Size }): Reac
 }
 
 export function FacesTab(): ReactNode {
-  const { isPhone, isLandscape, gap } = useScreenLayout();
+  const { isLandscapePhone, isPhone, isLandscape, gap } = useScreenLayout();
   const { width, height } = useTabSize();
-  const isSideBySide = isPhone && isLandscape;
   const rowCount = isLandscape && !isPhone ? 1 : 2;
-  const pickerWidth = isSideBySide ? divideLength(width, 2, gap) : width;
+  const pickerWidth = isLandscapePhone ? divideLength(width, 2, gap) : width;
   const optionSize = {
     width: Math.floor(divideLength(pickerWidth, CLOCK_FACE_IDS.length / rowCount, gap)),
-    height: isSideBySide ? divideLength(height, rowCount, gap) : height * (rowCount === 1 ? 0.23 : 0.18),
+    height: isLandscapePhone ? divideLength(height, rowCount, gap) : height * (rowCount === 1 ? 0.23 : 0.18),
   };
-  const previewHeight = isSideBySide ? height : height - rowCount * (optionSize.height + gap);
+  const previewHeight = isLandscapePhone ? height : height - rowCount * (optionSize.height + gap);
 
   return (
-    <View style={{ height, gap, flexDirection: isSideBySide ? 'row' : 'column' }}>
+    <View style={{ height, gap, flexDirection: isLandscapePhone ? 'row' : 'column' }}>
       <View style={styles.preview}>
         <ClockFace isCentered hasDate size={{ width: pickerWidth * 0.88, height: previewHeight * 0.88 }} />
       </View>

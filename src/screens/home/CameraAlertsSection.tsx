@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FieldGroup } from '../../components/FieldGroup';
 import { ActionRow } from '../../components/FieldRow';
+import { IconDisc } from '../../components/IconDisc';
 import { StateMessage } from '../../components/StateCard';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useHomeSettings, useUpdateHomeSettings } from '../../hooks/home/useHomeSettings';
@@ -28,11 +29,14 @@ export function CameraAlertsSection(): ReactNode {
     >
       <ToggleRow
         label="Doorbell"
+        detail="Every time it rings"
+        leading={<IconDisc icon="bell-ring" fill="amber" />}
         isOn={settings.hasDoorbellAlerts}
         onChange={(hasDoorbellAlerts) => updateSettings({ hasDoorbellAlerts })}
       />
       <ToggleRow
         label="Motion"
+        leading={<IconDisc icon="motion-sensor" fill="blue" />}
         detail="At most once every 5 minutes for each camera"
         isOn={settings.hasMotionAlerts}
         onChange={(hasMotionAlerts) => updateSettings({ hasMotionAlerts })}

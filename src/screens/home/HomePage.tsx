@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { HomeDashboard } from './HomeDashboard';
 import { HomeSwitchButton } from './HomeSwitchButton';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { PageFrame } from '../../components/PageFrame';
 import { AccessGate } from '../../components/permissions/AccessGate';
-import { SkeletonRows } from '../../components/Skeleton';
+import { RetryButton } from '../../components/RetryButton';
+import { PageSkeleton } from '../../components/Skeleton';
 import { StateCard } from '../../components/StateCard';
 import { useHomeAvailability } from '../../hooks/home/useHomeAvailability';
 import { useHomes } from '../../hooks/home/useHomes';
@@ -46,11 +46,7 @@ function HomeContent(): ReactNode {
     case 'ready':
       return <HomeDashboard key={availability.homeId} homeId={availability.homeId} />;
     case 'loading':
-      return (
-        <Card>
-          <SkeletonRows rowCount={3} />
-        </Card>
-      );
+      return <PageSkeleton />;
     case 'noHome':
       return (
         <EmptyHomeCard
@@ -72,7 +68,7 @@ function HomeContent(): ReactNode {
           title="Can’t reach your home"
           message={FAILURE_MESSAGES[availability.cause]}
         >
-          <Button label="Try again" variant="primary" onPress={availability.reloadHomes} />
+          <RetryButton onPress={availability.reloadHomes} />
           <Button label="Allow access in Settings" onPress={resolveAccess} />
           <HomeSwitchButton />
         </StateCard>

@@ -34,7 +34,7 @@ function listIdsInRoom(accessories: readonly Accessory[], room: string | null): 
 /** The thermostat and cameras stay above the scrolling tiles. A phone has no height for that, so they lead its list. */
 export function RoomView({ homeId, room, orderedIds, ...scrollProps }: RoomViewProps): ReactNode {
   const { fontScale } = useTheme();
-  const { isPhone, isLandscape, gap, pageSize } = useScreenLayout();
+  const { isPortraitPhone, isPhone, gap, pageSize } = useScreenLayout();
   const thermostatId = useHomeAccessories(homeId, (accessories) => findThermostat(accessories, room)?.id);
   const cameraIds = useHomeAccessories(homeId, (accessories) =>
     listIdsInRoom(
@@ -54,8 +54,7 @@ export function RoomView({ homeId, room, orderedIds, ...scrollProps }: RoomViewP
     MIN_COLUMN_COUNT,
     countFittingItems(width, minTileWidth * (isPhone ? fontScale : 1), gap),
   );
-  const isStacked = isPhone && !isLandscape;
-  const isRowShared = !isStacked && thermostatId !== undefined && cameraIds.length > 0;
+  const isRowShared = !isPortraitPhone && thermostatId !== undefined && cameraIds.length > 0;
 
   const thermostat = thermostatId ? (
     <ThermostatCard
@@ -69,7 +68,7 @@ export function RoomView({ homeId, room, orderedIds, ...scrollProps }: RoomViewP
       <CameraGrid
         cameraIds={cameraIds}
         width={isRowShared ? width - thermostatWidth - gap : width}
-        height={isStacked ? STACKED_CAMERA_HEIGHT : topRowHeight}
+        height={isPortraitPhone ? STACKED_CAMERA_HEIGHT : topRowHeight}
       />
     ) : null;
   const topRow =
@@ -79,7 +78,7 @@ export function RoomView({ homeId, room, orderedIds, ...scrollProps }: RoomViewP
         {cameras}
       </View>
     ) : null;
-  const phoneTopRow = isStacked ? thermostat : topRow;
+  const phoneTopRow = isPortraitPhone ? thermostat : topRow;
 
   return (
     <>
@@ -97,7 +96,7 @@ export function RoomView({ homeId, room, orderedIds, ...scrollProps }: RoomViewP
           <View style={{ gap }}>
             {isPhone ? phoneTopRow : null}
             <SceneRow />
-            {isStacked ? cameras : null}
+            {isPortraitPhone ? cameras : null}
           </View>
         }
         renderItem={({ item }) => (

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LayoutDraft } from './layoutDraft';
 import { IconDisc } from '../../components/IconDisc';
+import { ItemLabel } from '../../components/ItemLabel';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useActiveProfileId } from '../../hooks/profiles/useActiveProfile';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
@@ -39,12 +39,7 @@ function WidgetChoice({ type, width, onPress }: WidgetChoiceProps): ReactNode {
         style={styles.caption}
         onPress={onPress}
       >
-        <View style={styles.captionText}>
-          <Text weight="semibold">{title}</Text>
-          <Text variant="detail" color="muted" numberOfLines={1}>
-            {description}
-          </Text>
-        </View>
+        <ItemLabel title={title} detail={description} style={styles.captionText} />
         <IconDisc icon="plus" />
       </Touchable>
     </Touchable>

@@ -16,15 +16,14 @@ interface EditorToolbarProps {
 }
 
 export function EditorToolbar({ canUndo, onCancel, onUndo, onAdd, onDone }: EditorToolbarProps): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
-  const isNarrow = isPhone && !isLandscape;
-  const ToolButton = isNarrow ? IconButton : Button;
+  const { isPortraitPhone } = useScreenLayout();
+  const ToolButton = isPortraitPhone ? IconButton : Button;
   return (
     <View style={styles.toolbar}>
       <Button label="Cancel" onPress={onCancel} />
       <ToolButton label="Undo" icon="undo" disabled={!canUndo} onPress={onUndo} />
       <View style={styles.title}>
-        {isNarrow ? null : (
+        {isPortraitPhone ? null : (
           <Text role="heading" variant="heading" align="center" numberOfLines={1}>
             Edit Today
           </Text>

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ItemLabel } from '../../components/ItemLabel';
 import { ArtworkImage } from '../../components/music/ArtworkImage';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { MusicMetadata } from '../../lib/music/catalog';
 import { SPACING } from '../../theme/tokens';
@@ -27,14 +27,12 @@ export function TrackRow({ track, isCurrent = false, onPlay, children }: TrackRo
         onPress={onPlay}
       >
         <ArtworkImage artwork={track.artwork} size={48} />
-        <View style={styles.titles}>
-          <Text weight="medium" color={isCurrent ? 'accent' : 'text'} numberOfLines={1}>
-            {track.title}
-          </Text>
-          <Text variant="detail" color="muted" numberOfLines={1}>
-            {track.subtitle}
-          </Text>
-        </View>
+        <ItemLabel
+          title={track.title}
+          detail={track.subtitle}
+          titleColor={isCurrent ? 'accent' : 'text'}
+          style={styles.titles}
+        />
       </Touchable>
       {children}
     </View>

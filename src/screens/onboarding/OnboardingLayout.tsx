@@ -29,7 +29,7 @@ export function OnboardingLayout({
   children,
 }: OnboardingLayoutProps): ReactNode {
   const { colors } = useTheme();
-  const { isPhone, isLandscape, safeSize } = useScreenLayout();
+  const { isLandscapePhone, isPhone, isLandscape, safeSize } = useScreenLayout();
   const illustrationSize = isLandscape
     ? Math.min(safeSize.width * 0.38, safeSize.height * 0.7)
     : Math.min(safeSize.width * 0.75, safeSize.height * 0.36);
@@ -37,7 +37,7 @@ export function OnboardingLayout({
     backgroundColor: applyOpacity(colors.accent, 0.06),
     borderColor: applyOpacity(colors.accent, 0.1),
   };
-  const sectionGap = isPhone && isLandscape ? SPACING.md : 28;
+  const sectionGap = isLandscapePhone ? SPACING.md : 28;
 
   return (
     <ScreenSurface>
@@ -61,7 +61,7 @@ export function OnboardingLayout({
           {/* The minimum height keeps the buttons in one position from step to step. */}
           <Entrance
             offsetY={12}
-            style={[styles.text, { gap: sectionGap, minHeight: isPhone && isLandscape ? 210 : 250 }]}
+            style={[styles.text, { gap: sectionGap, minHeight: isLandscapePhone ? 210 : 250 }]}
           >
             <View style={styles.titles}>
               <Text variant="label" color="accent">

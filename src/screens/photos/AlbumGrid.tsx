@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { AlbumTile } from './AlbumTile';
 import { AlbumToolbar } from './AlbumToolbar';
-import { Button } from '../../components/Button';
 import { READ_FAILURE_STATE } from '../../components/photos/photoStates';
-import { Skeleton } from '../../components/Skeleton';
+import { RetryButton } from '../../components/RetryButton';
+import { SkeletonTiles } from '../../components/Skeleton';
 import { StateCard } from '../../components/StateCard';
 import { useAccessStatus } from '../../hooks/permissions/usePermissions';
 import { useAlbums, usePhotoCount } from '../../hooks/photos/useAlbums';
@@ -26,19 +26,11 @@ export function AlbumGrid(): ReactNode {
   if (albums.isError) {
     return (
       <StateCard {...READ_FAILURE_STATE}>
-        <Button label="Try again" variant="primary" onPress={albums.retryRequest} />
+        <RetryButton onPress={albums.retryRequest} />
       </StateCard>
     );
   }
-  if (!albums.data) {
-    return (
-      <View accessible role="progressbar" aria-label="Loading" style={[styles.skeletons, { gap }]}>
-        {Array.from({ length: columnCount }, (_, index) => (
-          <Skeleton key={index} {...coverSize} />
-        ))}
-      </View>
-    );
-  }
+  if (!albums.data) return <SkeletonTiles columnCounts={[columnCount]} tileHeight={coverSize.height} />;
   if (isLibraryEmpty && !isLimited) {
     return (
       <StateCard
@@ -66,6 +58,5 @@ export function AlbumGrid(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skeletons: { flexDirection: 'row' },
   rows: { gap: SPACING.lg },
 });

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
+import { ItemLabel } from '../../components/ItemLabel';
 import { AlbumCover } from '../../components/photos/AlbumCover';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { usePhotoCount } from '../../hooks/photos/useAlbums';
 import { useLocale } from '../../hooks/settings/useLocale';
@@ -33,14 +33,7 @@ export function AlbumTile({ album, coverSize }: { album: Album; coverSize: Size 
           </View>
         ) : null}
       </View>
-      <View style={styles.caption}>
-        <Text weight="semibold" numberOfLines={1}>
-          {album.title}
-        </Text>
-        <Text variant="detail" color="muted" numberOfLines={1}>
-          {countText}
-        </Text>
-      </View>
+      <ItemLabel title={album.title} detail={countText} style={styles.caption} />
     </Touchable>
   );
 }

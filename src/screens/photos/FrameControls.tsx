@@ -27,9 +27,8 @@ export function FrameControls({
   onPausedChange,
 }: FrameControlsProps): ReactNode {
   const { album, queue, slideshow } = view;
-  const { safePadding, margin, isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone, safePadding, margin } = useScreenLayout();
   const openSheet = useOpenSheet();
-  const isStacked = isPhone && !isLandscape;
   const isPlaying = !isPaused && !zoom.isZoomed;
   const padding = { ...safePadding, paddingTop: 0, paddingBottom: safePadding.paddingBottom + margin };
 
@@ -39,8 +38,8 @@ export function FrameControls({
   };
 
   return (
-    <CaptionScrim fadeHeight={120} style={[styles.bar, isStacked ? null : styles.row, padding]}>
-      <View style={isStacked ? styles.stackedCaption : styles.caption}>
+    <CaptionScrim fadeHeight={120} style={[styles.bar, isPortraitPhone ? null : styles.row, padding]}>
+      <View style={isPortraitPhone ? styles.stackedCaption : styles.caption}>
         <Text role="heading" variant="title" numberOfLines={1}>
           {album?.title}
         </Text>

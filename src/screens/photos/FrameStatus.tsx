@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { READ_FAILURE_STATE } from '../../components/photos/photoStates';
+import { RetryButton } from '../../components/RetryButton';
 import { StateMessage } from '../../components/StateCard';
 import type { SlideshowView } from '../../hooks/photos/useSlideshow';
 import { WHITE } from '../../theme/palettes';
@@ -35,7 +35,7 @@ export function FrameStatus({ view }: { view: SlideshowView }): ReactNode {
     case 'failed':
       return (
         <StateMessage {...READ_FAILURE_STATE}>
-          <Button label="Try again" variant="primary" onPress={view.retryLoading} />
+          <RetryButton onPress={view.retryLoading} />
         </StateMessage>
       );
   }

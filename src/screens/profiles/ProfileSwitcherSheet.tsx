@@ -41,13 +41,13 @@ function AvatarChoice({
   children,
 }: AvatarChoiceProps): ReactNode {
   const { colors } = useTheme();
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone } = useScreenLayout();
   return (
     <Touchable
       aria-label={name}
       aria-selected={isSelected}
       accessibilityHint={hasPin ? 'Needs a PIN' : undefined}
-      style={[styles.choice, { width: isPhone && !isLandscape ? '33.3%' : '25%' }]}
+      style={[styles.choice, { width: isPortraitPhone ? '33.3%' : '25%' }]}
       onPress={onPress}
     >
       <View style={[styles.ring, { borderColor: isSelected ? colors.text : 'transparent' }]}>

@@ -6,6 +6,7 @@ import {
   ReminderListChoices,
   useWritableReminderLists,
 } from '../../components/reminders/ReminderListChoices';
+import { RetryButton } from '../../components/RetryButton';
 import { Sheet } from '../../components/Sheet';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateCard';
@@ -81,7 +82,7 @@ function AddToListForm({ titles, onAdded }: AddToListProps): ReactNode {
         title="Lists unavailable"
         message="Your reminder lists didn’t load."
       >
-        <Button label="Try again" variant="primary" onPress={listsResult.retryRequest} />
+        <RetryButton onPress={listsResult.retryRequest} />
       </StateMessage>
     ) : (
       <SkeletonRows rowCount={2} />

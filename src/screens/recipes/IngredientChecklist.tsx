@@ -18,8 +18,8 @@ import {
   scaleIngredients,
   type RecipeScale,
 } from '../../lib/recipes/scaleIngredients';
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/ThemeProvider';
+import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
 const SCALE_TABS = RECIPE_SCALES.map((value) => ({ value, label: formatScale(value) }));
 

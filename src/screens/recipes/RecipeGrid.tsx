@@ -2,7 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { RecipeTile } from './RecipeTile';
+import { SkeletonTiles } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { countFittingItems, divideLength } from '../../lib/geometry';
 import { splitIntoChunks } from '../../lib/lists';
 import type { RecipeListing } from '../../lib/recipes/recipe';
 import { SPACING } from '../../theme/tokens';
@@ -10,6 +12,23 @@ import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const MIN_CARD_WIDTH = 210;
 const MIN_ROW_WIDTH = 320;
+
+function useColumns(): { columnCount: number; tileWidth: number } {
+  const { isPhone, pageSize, gap } = useScreenLayout();
+  const columnCount = countFittingItems(pageSize.width, isPhone ? MIN_ROW_WIDTH : MIN_CARD_WIDTH, 0);
+  return { columnCount, tileWidth: divideLength(pageSize.width, columnCount, gap) };
+}
+
+export function RecipeGridSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+  const { isPhone } = useScreenLayout();
+  const { columnCount, tileWidth } = useColumns();
+  return (
+    <SkeletonTiles
+      columnCounts={Array<number>(rowCount).fill(columnCount)}
+      tileHeight={tileWidth * (isPhone ? 0.24 : 0.96)}
+    />
+  );
+}
 
 interface RecipeGridProps {
   /** A section without listings is omitted. */
@@ -28,9 +47,8 @@ export function RecipeGrid({
   emptyState,
   onEndReached,
 }: RecipeGridProps): ReactNode {
-  const { isPhone, pageSize, gap } = useScreenLayout();
-  const columnCount = Math.max(1, Math.floor(pageSize.width / (isPhone ? MIN_ROW_WIDTH : MIN_CARD_WIDTH)));
-  const tileWidth = (pageSize.width - gap * (columnCount - 1)) / columnCount;
+  const { isPhone, gap } = useScreenLayout();
+  const { columnCount, tileWidth } = useColumns();
   const rows = sections.flatMap(({ title, listings }) => [
     ...(title && listings.length > 0 ? [title] : []),
     ...splitIntoChunks(listings, columnCount),

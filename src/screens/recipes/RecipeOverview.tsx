@@ -15,7 +15,7 @@ import { formatScale, type RecipeScale } from '../../lib/recipes/scaleIngredient
 import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
-const TABLET_PHOTO_HEIGHT = 260;
+const TABLET_PHOTO_HEIGHT = 232;
 
 function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }): ReactNode {
   const { isPhone, safeSize } = useScreenLayout();

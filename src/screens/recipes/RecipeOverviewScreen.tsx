@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 
 import { RecipeOverview } from './RecipeOverview';
 import { UNAVAILABLE_NOTICE } from './SavedResults';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { HeaderTimerChip } from '../../components/clock/HeaderTimerChip';
 import { IconButton } from '../../components/IconButton';
+import { RetryButton } from '../../components/RetryButton';
 import { ScreenFrame } from '../../components/ScreenFrame';
-import { SkeletonRows } from '../../components/Skeleton';
+import { PageSkeleton } from '../../components/Skeleton';
 import { StateCard } from '../../components/StateCard';
 import { useFavourite } from '../../hooks/recipes/useSavedRecipes';
 import { useViewedRecipe } from '../../hooks/recipes/useViewedRecipe';
@@ -40,12 +39,10 @@ export function RecipeOverviewScreen({ navigation, route }: ScreenProps<'RecipeO
       );
     return isError ? (
       <StateCard {...UNAVAILABLE_NOTICE}>
-        <Button label="Try again" variant="primary" onPress={retryRequest} />
+        <RetryButton onPress={retryRequest} />
       </StateCard>
     ) : (
-      <Card>
-        <SkeletonRows rowCount={4} />
-      </Card>
+      <PageSkeleton />
     );
   };
   const actions = (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { RecipeBanner } from './RecipeBanner';
 import { RecipeGrid } from './RecipeGrid';
-import { Button } from '../../components/Button';
+import { RetryButton } from '../../components/RetryButton';
 import { StateCard } from '../../components/StateCard';
 import { useSavedRecipes } from '../../hooks/recipes/useSavedRecipes';
 import { useIsOnline } from '../../hooks/system/useIsOnline';
@@ -36,7 +36,7 @@ export function SavedResults({ query, onRetry }: { query: string; onRetry: () =>
   const matchingSections = useSavedSections(query);
   const hasMatches = matchingSections.length > 0;
   const notice = isOnline ? UNAVAILABLE_NOTICE : OFFLINE_NOTICE;
-  const retryButton = isOnline ? <Button label="Try again" variant="primary" onPress={onRetry} /> : null;
+  const retryButton = isOnline ? <RetryButton onPress={onRetry} /> : null;
 
   if (allSections.length === 0) {
     return (

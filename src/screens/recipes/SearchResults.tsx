@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { RecipeBanner } from './RecipeBanner';
-import { RecipeGrid } from './RecipeGrid';
+import { RecipeGrid, RecipeGridSkeleton } from './RecipeGrid';
 import { SavedResults } from './SavedResults';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { SkeletonRows } from '../../components/Skeleton';
+import { RetryButton } from '../../components/RetryButton';
 import { StateCard } from '../../components/StateCard';
 import { useRecipeResults } from '../../hooks/recipes/useRecipeResults';
 import { useIsOnline } from '../../hooks/system/useIsOnline';
@@ -38,20 +37,15 @@ export function SearchResults({ query, category }: RecipeSearch): ReactNode {
       title="Some recipes are missing"
       message={`${failedNames} didn’t answer.`}
     >
-      <Button label="Try again" onPress={retryFailures} />
+      <RetryButton onPress={retryFailures} />
     </RecipeBanner>
-  );
-  const skeleton = (
-    <Card>
-      <SkeletonRows rowCount={listings.length > 0 ? 1 : 4} />
-    </Card>
   );
   const moreButton = hasNextPage ? <Button label="More recipes" onPress={fetchNextPage} /> : null;
   return (
     <RecipeGrid
       sections={[{ listings }]}
       header={failedNames ? failureBanner : null}
-      footer={isLoading ? skeleton : moreButton}
+      footer={isLoading ? <RecipeGridSkeleton rowCount={listings.length > 0 ? 1 : 3} /> : moreButton}
       onEndReached={fetchNextPage}
     />
   );

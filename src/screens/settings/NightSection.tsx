@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ScreensaverPreview } from './ScreensaverPreview';
 import { DateTimeInput } from '../../components/DateTimeInput';
 import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
@@ -9,7 +10,6 @@ import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings
 import { DIM_LEVEL_RANGE } from '../../lib/settings/screenSettings';
 import { formatPercentage } from '../../lib/text';
 import { getTimeOfDay, parseTimeOfDay } from '../../lib/time/timeOfDay';
-import { ScreensaverPreview } from './ScreensaverPreview';
 import { NIGHT_TINT } from '../../theme/palettes';
 import { DimOverlay } from '../screensaver/DimOverlay';
 

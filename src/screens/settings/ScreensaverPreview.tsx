@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { PREVIEW_RADIUS } from './PreviewOption';
 import { ClockFace } from '../../components/clock/ClockFace';
+import { Icon } from '../../components/Icon';
 import { AlbumCover } from '../../components/photos/AlbumCover';
 import { CaptionScrim } from '../../components/photos/CaptionScrim';
-import { Icon } from '../../components/Icon';
 import { useScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import type { ScreenSettings } from '../../lib/settings/screenSettings';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PreviewOption } from './PreviewOption';
+import { ScreensaverPreview } from './ScreensaverPreview';
 import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { AlbumRow, SlideIntervalRow } from '../../components/photos/settingRows';
 import { SliderRow } from '../../components/SliderRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { IDLE_MIN_RANGE } from '../../lib/settings/screenSettings';
-import { PreviewOption } from './PreviewOption';
-import { ScreensaverPreview } from './ScreensaverPreview';
 
 const SAVER_OPTIONS = [
   { value: 'clock', label: 'Clock' },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { PREVIEW_RADIUS, PreviewOption } from './PreviewOption';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useNow } from '../../hooks/time/useNow';
@@ -12,7 +13,6 @@ import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { THEME_DEFINITIONS } from '../../theme/themes';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { PREVIEW_RADIUS, PreviewOption } from './PreviewOption';
 
 function LandscapeIllustration(): ReactNode {
   return (

@@ -7,13 +7,16 @@ import { sortInReadingOrder } from '../../lib/layout/grid';
 import { createGridGeometry, getRectFrame } from '../../lib/layout/gridGeometry';
 import type { Layout } from '../../lib/layout/placement';
 import { reflowLayout } from '../../lib/layout/reflow';
+import { useTheme } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
-const PHONE_CELL_HEIGHT = 76;
+/** The parts of a phone cell's height that are fixed, and that follow the text size. */
+const PHONE_CELL_HEIGHT = { fixed: 32, scaled: 44 };
 
 /** A tablet shows the stored grid, transposed in portrait. A phone reflows it into scrolling columns. */
 export function WidgetGrid({ layout }: { layout: Layout }): ReactNode {
   const { isPhone, isLandscape, isGridTransposed, pageSize, gap } = useScreenLayout();
+  const { fontScale } = useTheme();
 
   if (!isPhone) {
     const geometry = createGridGeometry(pageSize, gap, isGridTransposed);
@@ -26,7 +29,7 @@ export function WidgetGrid({ layout }: { layout: Layout }): ReactNode {
     columnCount: isLandscape ? 4 : 2,
     width: pageSize.width,
     maxRowHeight: pageSize.height,
-    cellHeight: PHONE_CELL_HEIGHT,
+    cellHeight: Math.round(PHONE_CELL_HEIGHT.fixed + PHONE_CELL_HEIGHT.scaled * Math.max(1, fontScale)),
     gap,
   });
   const height = Math.max(...items.map(({ frame }) => frame.y + frame.height));

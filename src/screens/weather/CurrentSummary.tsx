@@ -22,7 +22,7 @@ export function CurrentSummary({
   width,
 }: AvailableForecast & { width: number }): ReactNode {
   const locale = useLocale();
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone, isPhone } = useScreenLayout();
   const [today] = selectDaysFrom(forecast, useLocalDate(forecast));
   const outlook = useTimeSelector(
     (now) => describeOutlook(forecast, now, locale) ?? describeSteadyOutlook(forecast, now),
@@ -30,8 +30,10 @@ export function CurrentSummary({
 
   const { temperatureC, apparentTemperatureC, weatherCode } = forecast.current;
   const temperature = formatTemperature(temperatureC, locale.units);
-  const isStacked = isPhone && !isLandscape;
-  const glyphSize = Math.min(164, (width * (isStacked ? 1.15 : 0.7)) / Math.max(3.6, temperature.length));
+  const glyphSize = Math.min(
+    164,
+    (width * (isPortraitPhone ? 1.15 : 0.7)) / Math.max(3.6, temperature.length),
+  );
   const details = [
     apparentTemperatureC === null
       ? null
@@ -40,7 +42,7 @@ export function CurrentSummary({
   ];
 
   const description = (
-    <View style={[styles.description, isStacked ? null : styles.inlineDescription]}>
+    <View style={[styles.description, isPortraitPhone ? null : styles.inlineDescription]}>
       <Text variant={isPhone ? 'heading' : 'title'} weight="medium">
         {getCondition(weatherCode).label}
       </Text>
@@ -56,10 +58,10 @@ export function CurrentSummary({
         <Text variant="numeral" weight="extraLight" size={glyphSize}>
           {temperature}
         </Text>
-        {isStacked ? null : description}
+        {isPortraitPhone ? null : description}
         <CurrentConditionImage forecast={forecast} size={glyphSize * 1.1} />
       </View>
-      {isStacked ? description : null}
+      {isPortraitPhone ? description : null}
     </View>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { useOpenCitySearch } from './useOpenCitySearch';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { SkeletonRows } from '../../components/Skeleton';
+import { RetryButton } from '../../components/RetryButton';
+import { PageSkeleton } from '../../components/Skeleton';
 import { StateCard } from '../../components/StateCard';
 import { useResolveAccess } from '../../hooks/permissions/usePermissions';
 import type { ForecastState } from '../../hooks/weather/useForecast';
@@ -20,11 +20,7 @@ export function ForecastFallback({ state, isCurrentLocation }: ForecastFallbackP
 
   switch (state.status) {
     case 'loading':
-      return (
-        <Card>
-          <SkeletonRows rowCount={3} />
-        </Card>
-      );
+      return <PageSkeleton />;
     case 'noAccess':
       return (
         <StateCard
@@ -43,7 +39,7 @@ export function ForecastFallback({ state, isCurrentLocation }: ForecastFallbackP
           title="Weather unavailable"
           message={`Check your connection${isCurrentLocation ? ' and that location is turned on' : ''}. Sconce will keep trying.`}
         >
-          <Button label="Try again" variant="primary" onPress={state.retryRequest} />
+          <RetryButton onPress={state.retryRequest} />
         </StateCard>
       );
   }

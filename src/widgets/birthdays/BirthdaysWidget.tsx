@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
+import { ItemLabel } from '../../components/ItemLabel';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
 import { Text } from '../../components/Text';
 import { useBirthdays } from '../../hooks/calendar/useBirthdays';
@@ -80,14 +81,11 @@ function BirthdaysWidget({ size }: WidgetProps): ReactNode {
               size={38}
             />
           )}
-          <View style={styles.text}>
-            <Text weight="semibold" numberOfLines={1}>
-              {birthday.name}
-            </Text>
-            <Text variant="detail" color="muted" numberOfLines={1}>
-              {describeBirthday(birthday, today, locale)}
-            </Text>
-          </View>
+          <ItemLabel
+            title={birthday.name}
+            detail={describeBirthday(birthday, today, locale)}
+            style={styles.text}
+          />
         </View>
       ))}
     </WidgetList>

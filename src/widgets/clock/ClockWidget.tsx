@@ -7,17 +7,20 @@ import { FieldGroup } from '../../components/FieldGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { defineWidget, type WidgetOptionsProps, type WidgetProps } from '../defineWidget';
 
+const MIN_CENTERED_WIDTH = 600;
+
 const configSchema = z.object({ hasDate: z.boolean().default(true) });
 
 type ClockConfig = z.infer<typeof configSchema>;
 
 function ClockWidget({ config, size }: WidgetProps<ClockConfig>): ReactNode {
-  const padding = Math.min(size.width, size.height, 140) * 0.05;
+  const padding = Math.min(size.width, size.height, 140) * 0.1;
   return (
-    <View style={{ padding }}>
+    <View style={{ paddingHorizontal: padding, paddingVertical: padding / 2 }}>
       <ClockFace
-        size={{ width: size.width - 2 * padding, height: size.height - 2 * padding }}
+        size={{ width: size.width - 2 * padding, height: size.height - padding }}
         hasDate={config.hasDate}
+        isCentered={size.width >= MIN_CENTERED_WIDTH}
       />
     </View>
   );

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ACCESSORY_DISC_SIZE, AccessoryDisc } from '../../components/home/AccessoryDisc';
-import { getLineHeight, Text } from '../../components/Text';
+import { ItemLabel } from '../../components/ItemLabel';
+import { getLineHeight } from '../../components/Text';
 import { useAccessoryStatus, useHomeAccessories } from '../../hooks/home/useAccessories';
 import { countFittingItems, divideLength, type Size } from '../../lib/geometry';
 import { sortByRelevance } from '../../lib/home/summary';
@@ -23,14 +24,12 @@ function AccessoryRow({ accessoryId, width }: { accessoryId: string; width: numb
   return (
     <View accessible style={[styles.row, { width }]}>
       {width >= MIN_WIDTH_WITH_DISC ? <AccessoryDisc accessory={accessory} tone={tone} /> : null}
-      <View style={styles.labels}>
-        <Text weight="semibold" numberOfLines={1}>
-          {accessory.name}
-        </Text>
-        <Text variant="detail" color={tone === 'attention' ? 'attention' : 'muted'} numberOfLines={1}>
-          {statusText}
-        </Text>
-      </View>
+      <ItemLabel
+        title={accessory.name}
+        detail={statusText}
+        detailColor={tone === 'attention' ? 'attention' : 'muted'}
+        style={styles.labels}
+      />
     </View>
   );
 }

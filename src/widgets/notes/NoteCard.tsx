@@ -16,6 +16,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { CARD_PADDING, RADIUS } from '../../theme/tokens';
 
 const LEADING = 1.3;
+const MAX_FONT_SIZE = 72;
 /** Area per character, as a multiple of the squared font size. Includes space lost to wrapping. */
 const CHARACTER_AREA = 1.4;
 
@@ -28,7 +29,9 @@ export function NoteCard({ note, size }: { note: Note; size: Size }): ReactNode 
   const textWidth = size.width - 2 * CARD_PADDING;
   const textHeight = size.height - 2 * CARD_PADDING - getLineHeight('detail', fontScale) - 6;
   const fittedSize = Math.sqrt((textWidth * textHeight) / (note.text.length * CHARACTER_AREA));
-  const fontSize = Math.round(clampNumber(fittedSize, 15 * fontScale, Math.min(40, textWidth / 7)));
+  const fontSize = Math.round(
+    clampNumber(fittedSize, 15 * fontScale, Math.min(MAX_FONT_SIZE, textWidth / 7)),
+  );
 
   return (
     <Touchable

@@ -6,6 +6,7 @@ import { PresetTile } from './PresetTile';
 import { TimerTile } from './TimerTile';
 import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
+import { TimerDial } from '../../components/clock/TimerDial';
 import { getLineHeight } from '../../components/Text';
 import { useTimers } from '../../hooks/clock/useTimers';
 import { selectRunningTimers, TIMER_PRESETS_SEC } from '../../lib/clock/timer';
@@ -16,6 +17,7 @@ import { CARD_PADDING, SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 import { defineWidget, type WidgetProps } from '../defineWidget';
 
 const GAP = SPACING.sm;
+const SINGLE_DIAL_SCALE = 0.84;
 const MIN_TIMER_TILE_SIZE = { width: 130, height: 48 };
 
 /** Returns a grid that the presets fill with no empty cell. */
@@ -36,6 +38,14 @@ function TimersWidget({ size }: WidgetProps): ReactNode {
     ...selectRunningTimers(storedTimers),
     ...storedTimers.filter(({ state }) => state !== 'running'),
   ];
+  const [firstTimer] = timers;
+  if (firstTimer && timers.length === 1)
+    return (
+      <Card style={[styles.dialCard, size]}>
+        <TimerDial timer={firstTimer} diameter={Math.min(size.width, size.height) * SINGLE_DIAL_SCALE} />
+      </Card>
+    );
+
   const bounds = {
     width: size.width - 2 * CARD_PADDING,
     height: size.height - 2 * CARD_PADDING - getLineHeight('label', fontScale) - GAP,
@@ -81,5 +91,6 @@ export const timersWidget = defineWidget({
 
 const styles = StyleSheet.create({
   card: { gap: GAP },
+  dialCard: { alignItems: 'center', justifyContent: 'center', padding: 0 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { SnapshotAge, SnapshotView } from './SnapshotView';
 import { StreamPlayer } from './StreamPlayer';
-import { Button } from '../../../components/Button';
+import { RetryButton } from '../../../components/RetryButton';
 import { Text } from '../../../components/Text';
 import type { CameraFeed } from '../../../hooks/home/useCameraMedia';
 import { WHITE } from '../../../theme/palettes';
@@ -43,7 +43,7 @@ export function FeedStatus({ stream, snapshot, retryStream }: CameraFeed): React
             Live video isn’t available
           </Text>
           {snapshot ? <SnapshotAge snapshot={snapshot} prefix="Last picture · " /> : null}
-          <Button label="Try again" icon="refresh" variant="primary" onPress={retryStream} />
+          <RetryButton onPress={retryStream} />
         </>
       );
   }

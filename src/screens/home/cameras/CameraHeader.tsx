@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { ArcGauge } from '../../../components/ArcGauge';
 import { Chip } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
@@ -22,7 +23,6 @@ import {
 import { DISC_COLORS, WHITE } from '../../../theme/palettes';
 import { SPACING } from '../../../theme/tokens';
 import { useScreenLayout } from '../../../theme/useScreenLayout';
-import { ArcGauge } from '../../../components/ArcGauge';
 
 const COUNTDOWN_SEC = CAMERA_TIMEOUTS_MS.doorbell / SECOND_MS;
 
@@ -65,7 +65,7 @@ interface CameraHeaderProps {
 }
 
 export function CameraHeader({ view, accessory, isLive }: CameraHeaderProps): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone, isPhone } = useScreenLayout();
   const { homes = [] } = useHomes();
   const locale = useLocale();
   const { icon, title } = HEADINGS[view.kind];
@@ -76,7 +76,7 @@ export function CameraHeader({ view, accessory, isLive }: CameraHeaderProps): Re
 
   return (
     <View style={styles.header}>
-      <View style={[styles.group, isPhone && !isLandscape ? styles.fullRow : styles.fill]}>
+      <View style={[styles.group, isPortraitPhone ? styles.fullRow : styles.fill]}>
         <IconDisc icon={icon} size={isPhone ? 48 : 60} fill="amber" />
         <View style={styles.fill}>
           <Text role="heading" variant="title" size={isPhone ? 24 : 32} numberOfLines={2}>

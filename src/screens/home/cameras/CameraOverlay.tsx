@@ -23,7 +23,7 @@ function CameraScreen({ view, children }: PropsWithChildren<{ view: CameraView }
   const { home, idleMonitor } = useSession();
   const { dismissView, recordTouch } = home.cameraPresenter;
   const { colors } = useTheme();
-  const { isPhone, isLandscape, safePadding, margin } = useScreenLayout();
+  const { isPortraitPhone, isPhone, safePadding, margin } = useScreenLayout();
   const accessory = useAccessoryMap((accessories) => accessories.get(accessoryId));
   const camera = accessory?.camera;
   const feed = useCameraFeed(accessoryId, Boolean(camera));
@@ -56,7 +56,7 @@ function CameraScreen({ view, children }: PropsWithChildren<{ view: CameraView }
         <View style={styles.status}>
           {camera ? <FeedStatus {...feed} /> : <IconDisc icon="bell-ring" size={isPhone ? 110 : 220} />}
         </View>
-        <View style={[styles.actions, { flexDirection: isPhone && !isLandscape ? 'column' : 'row' }]}>
+        <View style={[styles.actions, { flexDirection: isPortraitPhone ? 'column' : 'row' }]}>
           {camera?.hasSpeaker && feed.stream.status !== 'failed' ? (
             // A new key ends Talk when the stream ends.
             <TalkButton

@@ -1,9 +1,9 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SnapshotAge, SnapshotView } from './SnapshotView';
 import { Icon } from '../../../components/Icon';
+import { CaptionScrim } from '../../../components/photos/CaptionScrim';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useAccessoryStatus } from '../../../hooks/home/useAccessories';
@@ -12,7 +12,6 @@ import { useSession } from '../../../store/appState';
 import { DISC_COLORS, INK } from '../../../theme/palettes';
 import { ThemeScope } from '../../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../../theme/tokens';
-import { CLEAR_COLOR, SCRIM_COLOR } from '../homeColors';
 
 export function CameraTile({
   accessoryId,
@@ -47,9 +46,8 @@ export function CameraTile({
             </Text>
           </View>
         ) : null}
-        <LinearGradient
-          colors={[CLEAR_COLOR, SCRIM_COLOR]}
-          locations={[0, 0.7]}
+        <CaptionScrim
+          fadeHeight={isCompact ? 30 : 64}
           style={[styles.caption, isCompact ? styles.compactCaption : null]}
         >
           <Text variant={isCompact ? 'caption' : 'body'} weight="semibold" numberOfLines={1}>
@@ -57,7 +55,7 @@ export function CameraTile({
           </Text>
           {snapshot ? <SnapshotAge snapshot={snapshot} variant="caption" /> : null}
           {!snapshot && hasFailed ? <Text variant="caption">No picture</Text> : null}
-        </LinearGradient>
+        </CaptionScrim>
       </Touchable>
     </ThemeScope>
   );
@@ -83,18 +81,13 @@ const styles = StyleSheet.create({
     backgroundColor: DISC_COLORS.attention,
   },
   caption: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingHorizontal: 16,
-    paddingTop: 64,
     paddingBottom: 14,
   },
-  compactCaption: { paddingHorizontal: 14, paddingTop: 30, paddingBottom: 10 },
+  compactCaption: { paddingHorizontal: 14, paddingBottom: 10 },
 });

@@ -26,15 +26,14 @@ export function MissedRingChip(): ReactNode {
 export function MissedRingButton(): ReactNode {
   const { missedRingAt } = useSession().home.cameraPresenter;
   const { accents } = useTheme();
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone } = useScreenLayout();
   const showToast = useShowToast();
   const text = useMissedRingText();
   if (!text) return null;
 
-  const isNarrow = isPhone && !isLandscape;
   const clearNotice = (): void => {
     missedRingAt.setState(null);
-    if (isNarrow) showToast({ message: text });
+    if (isPortraitPhone) showToast({ message: text });
   };
   const buttonProps = {
     label: text,
@@ -42,7 +41,7 @@ export function MissedRingButton(): ReactNode {
     accessibilityHint: 'Clears this notice',
     onPress: clearNotice,
   };
-  return isNarrow ? (
+  return isPortraitPhone ? (
     <IconButton icon="bell-ring" {...buttonProps} />
   ) : (
     <Button icon="bell-ring" style={styles.button} {...buttonProps} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ArcGauge } from '../../../components/ArcGauge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useLocale } from '../../../hooks/settings/useLocale';
@@ -14,7 +15,6 @@ import {
 import { clampNumber } from '../../../lib/math';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../../theme/tokens';
-import { ArcGauge } from '../../../components/ArcGauge';
 import type { ControlProps } from '../details/controlProps';
 
 interface ThermostatDialProps extends Omit<ControlProps, 'onChange'> {

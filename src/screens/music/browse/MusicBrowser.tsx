@@ -37,12 +37,12 @@ function PaneLayer({ isTop, children }: PropsWithChildren<{ isTop: boolean }>): 
 
 /** The tabs, and a stack of panes that leaves the player in view. */
 export function MusicBrowser(): ReactNode {
-  const { isPhone, isLandscape, pageSize, gap } = useScreenLayout();
+  const { isLandscapePhone, isPhone, isLandscape, pageSize, gap } = useScreenLayout();
   const subscription = useMusicSubscription();
   const [{ width }, onLayout] = useMeasuredSize({ ...pageSize, width: pageSize.width * (isPhone ? 1 : 0.6) });
   const [tab, setTab] = useState<TabValue>('library');
   const [routes, setRoutes] = useState<BrowserRoute[]>([]);
-  const columnCount = countFittingItems(width, isPhone && isLandscape ? 104 : 136, TILE_GAP);
+  const columnCount = countFittingItems(width, isLandscapePhone ? 104 : 136, TILE_GAP);
   const tileSize = Math.floor(divideLength(width, columnCount, TILE_GAP));
   // In landscape the albums are scrolled out of view, and nothing else shows that they exist.
   const hasAlbumsButton = isLandscape && tab === 'library' && routes.length === 0 && subscription.data;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../../components/Button';
+import { RetryButton } from '../../../components/RetryButton';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StateCard, StateMessage } from '../../../components/StateCard';
 import { useIsOnline } from '../../../hooks/system/useIsOnline';
@@ -31,7 +31,7 @@ export function RequestPlaceholder({ result, isInline = false }: RequestPlacehol
   const State = isInline ? StateMessage : StateCard;
   return (
     <State {...(isOnline ? FAILED_STATE : OFFLINE_STATE)}>
-      <Button label="Try again" variant="primary" onPress={result.retryRequest} />
+      <RetryButton onPress={result.retryRequest} />
     </State>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TILE_GAP, useBrowser } from './browserContext';
+import { ItemLabel } from '../../../components/ItemLabel';
 import { ArtworkImage } from '../../../components/music/ArtworkImage';
-import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRunPlayerCommand } from '../../../hooks/music/usePlayer';
 import { splitIntoChunks } from '../../../lib/lists';
@@ -25,12 +25,7 @@ function ItemTile({ item }: { item: MusicItem }): ReactNode {
   return (
     <Touchable aria-label={`${item.title}, ${description}`} style={{ width: tileSize }} onPress={openItem}>
       <ArtworkImage artwork={item.artwork} size={tileSize} />
-      <Text weight="semibold" numberOfLines={1} style={styles.title}>
-        {item.title}
-      </Text>
-      <Text variant="detail" color="muted" numberOfLines={1}>
-        {description}
-      </Text>
+      <ItemLabel title={item.title} detail={description} style={styles.title} />
     </Touchable>
   );
 }

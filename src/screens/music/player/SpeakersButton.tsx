@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { IconDisc } from '../../../components/IconDisc';
+import { RetryButton } from '../../../components/RetryButton';
 import { Sheet } from '../../../components/Sheet';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StateMessage } from '../../../components/StateCard';
@@ -24,7 +25,7 @@ function SpeakerSwitches({ outputList }: { outputList: OutputList }): ReactNode 
         title="Can’t find your speakers"
         message="Check that they’re on the same Wi-Fi."
       >
-        <Button label="Try again" variant="primary" onPress={retryRequest} />
+        <RetryButton onPress={retryRequest} />
       </StateMessage>
     );
   }
