@@ -31,7 +31,7 @@ export function FieldRow({ label, labelColor, detail, leading, value, children }
     <View style={styles.row}>
       {leading}
       <View style={styles.labels}>
-        <Text color={labelColor} numberOfLines={2}>
+        <Text color={labelColor} numberOfLines={3}>
           {label}
         </Text>
         {detail ? (

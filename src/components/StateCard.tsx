@@ -23,19 +23,21 @@ export function StateMessage({
   children,
 }: StateProps & { isLarge?: boolean }): ReactNode {
   const { isLandscapePhone } = useScreenLayout();
-  const discSize = isLarge ? 104 : 76;
+  const align = isLandscapePhone ? 'left' : 'center';
   return (
-    <View style={styles.message}>
-      <IconDisc icon={icon} size={isLandscapePhone ? 56 : discSize} />
-      <View style={styles.text}>
-        <Text role="heading" variant={isLarge ? 'title' : 'heading'} align="center">
+    <View style={[styles.message, isLandscapePhone ? styles.row : null]}>
+      <IconDisc icon={icon} size={isLarge ? 104 : 76} />
+      <View style={[styles.text, isLandscapePhone ? styles.shrinking : styles.fullWidth]}>
+        <Text role="heading" variant={isLarge ? 'title' : 'heading'} align={align}>
           {title}
         </Text>
-        <Text color="muted" align="center">
+        <Text color="muted" align={align}>
           {message}
         </Text>
+        {children ? (
+          <View style={[styles.actions, isLandscapePhone ? null : styles.centered]}>{children}</View>
+        ) : null}
       </View>
-      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }
@@ -56,12 +58,10 @@ const styles = StyleSheet.create({
   card: { flex: 1, padding: 0 },
   scrollContent: { flexGrow: 1 },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 16, padding: CARD_PADDING },
-  text: { gap: 6, width: '100%', maxWidth: 440 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    gap: SPACING.md,
-    maxWidth: '100%',
-  },
+  row: { flexDirection: 'row', gap: SPACING.xl, paddingVertical: SPACING.sm },
+  text: { gap: 6, maxWidth: 440 },
+  shrinking: { flexShrink: 1 },
+  fullWidth: { width: '100%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md, marginTop: SPACING.md },
+  centered: { justifyContent: 'center' },
 });

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { SPACING } from '../theme/tokens';
 import { useScreenLayout } from '../theme/useScreenLayout';
+import { useMeasuredSize } from '../hooks/ui/useMeasuredSize';
 
 export interface Tab<Value> extends Pick<
   ButtonProps,
@@ -15,6 +16,7 @@ export interface Tab<Value> extends Pick<
 interface TabsProps<Value> extends PropsWithChildren {
   tabs: readonly Tab<Value>[];
   selectedValue: Value;
+  isVertical?: boolean;
   onSelect: (value: Value) => void;
 }
 
@@ -30,10 +32,11 @@ function centerTab(
 export function Tabs<Value extends string | number | null>({
   tabs,
   selectedValue,
+  isVertical = false,
   onSelect,
   children,
 }: TabsProps<Value>): ReactNode {
-  const { width } = useScreenLayout().safeSize;
+  const [{ width }, handleLayout] = useMeasuredSize(useScreenLayout().safeSize);
   const stripRef = useRef<ScrollView>(null);
   const layoutsRef = useRef(new Map<Value, LayoutRectangle>());
 
@@ -45,13 +48,14 @@ export function Tabs<Value extends string | number | null>({
   return (
     <ScrollView
       ref={stripRef}
-      horizontal
+      horizontal={!isVertical}
       nestedScrollEnabled
       role="tablist"
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
+      onLayout={handleLayout}
     >
       {tabs.map(({ value, iconTint, variant, ...tab }) => {
         const isSelected = value === selectedValue;

@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     maxWidth: '100%',
     minHeight: 58,
@@ -108,5 +110,5 @@ const styles = StyleSheet.create({
     borderRadius: 29,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.xs },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.sm },
 });

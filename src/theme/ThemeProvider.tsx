@@ -25,16 +25,23 @@ interface ThemeScopeProps extends PropsWithChildren {
   accentName?: AccentName | null;
   /** Selects light-on-dark colours in every theme, for content over a sky, photo or video. */
   isDark?: boolean;
+  /** Limits the text size, for a box that cannot grow. */
+  maxFontScale?: number;
 }
 
 /** Overrides part of the theme for its descendants. */
-export function ThemeScope({ accentName, isDark = false, children }: ThemeScopeProps): ReactNode {
+export function ThemeScope({
+  accentName,
+  isDark = false,
+  maxFontScale = Infinity,
+  children,
+}: ThemeScopeProps): ReactNode {
   const theme = useTheme();
   return (
     <ThemeProvider
       themeId={isDark && theme.scheme === 'light' ? 'midnight' : theme.id}
       accentName={accentName ?? theme.accentName}
-      fontScale={theme.fontScale}
+      fontScale={Math.min(theme.fontScale, maxFontScale)}
     >
       {children}
     </ThemeProvider>

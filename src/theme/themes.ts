@@ -1,19 +1,12 @@
 import { colord } from 'colord';
 
-import {
-  ACCENT_COLORS,
-  applyOpacity,
-  BLACK,
-  SCHEME_COLORS,
-  type ColorScheme,
-  type SchemeColors,
-} from './palettes';
+import { ACCENT_COLORS, applyOpacity, SCHEME_COLORS, type ColorScheme, type SchemeColors } from './palettes';
 import type { AccentName, Appearance, ThemeId } from '../lib/appearance/appearance';
 
 /** Black at this opacity gives the text colour 4.5:1 over a white photo. */
 export const CAPTION_SCRIM_OPACITY = 0.57;
-/** Gives every text colour of the photo theme 4.5:1 over a white photo. */
-export const BACKGROUND_SCRIM_COLOR = applyOpacity(BLACK, 0.75);
+/** Gives every text colour of the photo theme 4.5:1 over a white photo. Black would turn warm colours olive. */
+export const BACKGROUND_SCRIM_COLOR = applyOpacity('#0A0028', 0.77);
 
 interface ThemeDefinition {
   name: string;
@@ -81,11 +74,14 @@ export interface Theme extends Omit<ThemeDefinition, 'surface'> {
   accents: Record<AccentName, string>;
 }
 
+/** Above this, an accent cannot be told from white. */
+const MAX_LIGHTNESS = 88;
+
 function lightenColors<Name extends string>(colors: Record<Name, string>): Record<Name, string> {
-  const entries = Object.entries<string>(colors).map(([name, color]) => [
-    name,
-    colord(color).lighten(0.12).toHex(),
-  ]);
+  const entries = Object.entries<string>(colors).map(([name, color]) => {
+    const hsl = colord(color).toHsl();
+    return [name, colord({ ...hsl, l: Math.min(hsl.l + 12, MAX_LIGHTNESS) }).toHex()];
+  });
   return Object.fromEntries(entries) as Record<Name, string>;
 }
 

@@ -10,6 +10,9 @@ import type { WidgetType } from '../lib/layout/widgetTypes';
 import { hasAccess, type PermissionName } from '../lib/permissions/access';
 import { ThemeScope } from '../theme/ThemeProvider';
 
+/** A widget narrower than this, times the font scale, would truncate most of its text. */
+const WIDTH_PER_FONT_SCALE = 165;
+
 interface WidgetAccessGateProps extends PropsWithChildren {
   type: WidgetType;
   permission: PermissionName;
@@ -49,7 +52,7 @@ export function WidgetView({ type, config, width, height }: WidgetViewProps): Re
   const content = renderContent(size);
 
   return (
-    <ThemeScope accentName={accentName}>
+    <ThemeScope accentName={accentName} maxFontScale={Math.max(1, width / WIDTH_PER_FONT_SCALE)}>
       <RetryBoundary
         renderFallback={(onRetry) => (
           <WidgetNotice

@@ -9,6 +9,7 @@ import { normalizeText } from '../../lib/text';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
 import { ColorBar } from './ColorMarks';
+import { formatShortTime } from '../../lib/time/format';
 
 interface EventSummaryProps {
   entry: DayEntry;
@@ -17,6 +18,7 @@ interface EventSummaryProps {
   /** Names the day, where no heading does. */
   dayLabel?: string | null;
   hasLocation?: boolean;
+  hasEndTime?: boolean;
 }
 
 /** An event's colour bar, title, time and location. */
@@ -26,8 +28,14 @@ export function EventSummary({
   isMuted = false,
   dayLabel = null,
   hasLocation = true,
+  hasEndTime = true,
 }: EventSummaryProps): ReactNode {
   const locale = useLocale();
+  const { timing } = entry.event;
+  const timeText =
+    hasEndTime || timing.isAllDay || entry.dayCount > 1
+      ? describeEntryTime(entry, locale)
+      : formatShortTime(new Date(timing.start), locale);
   return (
     <View style={styles.summary}>
       <ColorBar colors={getEntryColors(entry)} />
@@ -41,11 +49,7 @@ export function EventSummary({
           {getDisplayTitle(entry.event)}
         </Text>
         <Text variant={isLarge ? 'body' : 'detail'} color="muted" numberOfLines={1}>
-          {joinDetails(
-            dayLabel,
-            describeEntryTime(entry, locale),
-            hasLocation ? normalizeText(entry.event.location) : null,
-          )}
+          {joinDetails(dayLabel, timeText, hasLocation ? normalizeText(entry.event.location) : null)}
         </Text>
       </View>
     </View>

@@ -4,14 +4,22 @@ import { StyleSheet, View } from 'react-native';
 import { TimerDigits } from './TimerDigits';
 import type { Timer } from '../../lib/clock/timer';
 import { Text } from '../Text';
+import { useTheme } from '../../theme/ThemeProvider';
+
+const MAX_LABEL_WIDTH = 165;
 
 /** The text of a chip, such as "Eggs · 4:12 +2". */
 export function TimerSummary({ timer, otherCount }: { timer: Timer; otherCount: number }): ReactNode {
+  const { fontScale } = useTheme();
   return (
     <View style={styles.summary}>
       {timer.label ? (
         <>
-          <Text weight="medium" numberOfLines={1} style={styles.label}>
+          <Text
+            weight="medium"
+            numberOfLines={1}
+            style={[styles.label, { maxWidth: MAX_LABEL_WIDTH * fontScale }]}
+          >
             {timer.label}
           </Text>
           <Text aria-hidden color="muted">
@@ -27,5 +35,5 @@ export function TimerSummary({ timer, otherCount }: { timer: Timer; otherCount: 
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 6 },
-  label: { flexShrink: 1, maxWidth: 160 },
+  label: { flexShrink: 1 },
 });

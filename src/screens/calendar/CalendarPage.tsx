@@ -30,7 +30,7 @@ const PHONE_TABS = [...CALENDAR_TABS, { value: 'lists', label: 'Lists' }] as con
 type TabValue = (typeof PHONE_TABS)[number]['value'];
 
 export function CalendarPage(): ReactNode {
-  const { isPhone, isLandscape, gap } = useScreenLayout();
+  const { isPhone, isLandscape, isPortraitPhone, isLandscapePhone, gap } = useScreenLayout();
   const today = useToday();
   const openSheet = useOpenSheet();
   const hasCalendarAccess = hasAccess(useAccessStatus('calendar'));
@@ -48,19 +48,30 @@ export function CalendarPage(): ReactNode {
     setTab('agenda');
   };
 
+  const tabs = (
+    <Tabs<TabValue>
+      tabs={isPhone ? PHONE_TABS : CALENDAR_TABS}
+      selectedValue={tab}
+      isVertical={isLandscapePhone}
+      onSelect={setTab}
+    />
+  );
+
   return (
     <PageFrame title="Calendar">
-      <View style={isPhone ? null : styles.toolbar}>
-        <Tabs<TabValue> tabs={isPhone ? PHONE_TABS : CALENDAR_TABS} selectedValue={tab} onSelect={setTab} />
-        {isPhone ? null : (
+      {isPortraitPhone ? tabs : null}
+      {isPhone ? null : (
+        <View style={styles.toolbar}>
+          {tabs}
           <Button
             label="Calendars and lists"
             icon="tune-variant"
             onPress={() => openSheet(<CollectionsSheet />)}
           />
-        )}
-      </View>
+        </View>
+      )}
       <View style={[styles.columns, { gap }]}>
+        {isLandscapePhone ? tabs : null}
         <View style={styles.mainColumn}>
           {CalendarView ? (
             <AccessGate

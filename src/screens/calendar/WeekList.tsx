@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 
 import { EventBlock } from './EventBlock';
 import { MoreEventsButton, type WeekProps } from './viewParts';
@@ -7,16 +7,26 @@ import { WeekdayButton } from './WeekdayButton';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
+import { useToday } from '../../hooks/time/useToday';
 
 const MAX_BLOCK_COUNT = 7;
 
-/** A week as one row for each day. */
+/** A week as one row for each day, scrolled to today. */
 export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
   const { colors } = useTheme();
+  const today = useToday();
+  const listRef = useRef<ScrollView>(null);
+  const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+    listRef.current?.scrollTo({ y: layout.y, animated: false });
+
   return (
-    <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.week}>
+    <ScrollView ref={listRef} showsVerticalScrollIndicator={false} contentContainerStyle={styles.week}>
       {schedule.map(({ day, entries }) => (
-        <View key={day} style={[styles.day, { borderColor: colors.hairline }]}>
+        <View
+          key={day}
+          onLayout={day === today ? scrollToRow : undefined}
+          style={[styles.day, { borderColor: colors.hairline }]}
+        >
           <WeekdayButton day={day} direction="column" onOpenDay={onOpenDay} />
           <View style={styles.blocks}>
             {entries.length === 0 ? (
@@ -51,6 +61,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
   },
-  block: { flexGrow: 1, maxWidth: 300, flexShrink: 1 },
+  block: { flexGrow: 1, maxWidth: 280, flexShrink: 1 },
   blocks: { flex: 1, alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

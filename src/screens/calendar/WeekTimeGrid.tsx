@@ -14,7 +14,6 @@ import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { formatHour, formatTime } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/tokens';
-import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const MIN_HOUR_HEIGHT = 30;
 const HOUR_LABEL_WIDTH = 48;
@@ -54,7 +53,6 @@ function CurrentTimeLine({ hours, hourHeight }: TimeScale): ReactNode {
 /** A week as seven columns against the hours of the day, under a row of all-day events. */
 export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
   const { colors, fontScale } = useTheme();
-  const { isLandscape } = useScreenLayout();
   const today = useToday();
   const [viewportSize, handleLayout] = useMeasuredSize({ width: 0, height: 0 });
   const hours = getVisibleHours(schedule.flatMap(({ entries }) => entries));
@@ -80,8 +78,8 @@ export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
                 key={entry.key}
                 isCompact
                 entry={entry}
-                hasTime={isLandscape}
-                titleLineCount={isLandscape ? 1 : 2}
+
+                titleLineCount={1}
               />
             ))}
             <MoreEventsButton count={hiddenCount} onPress={() => onOpenDay(day)} />
@@ -97,7 +95,7 @@ export function WeekTimeGrid({ schedule, onOpenDay }: WeekProps): ReactNode {
                 {blocks.map(({ entry, start, end, laneIndex, laneCount }) => {
                   const height = (end - start) * hourHeight;
                   const lineCount = Math.max(2, Math.floor((height - 2 * BLOCK_PADDING) / lineHeight));
-                  const hasTime = isLandscape && laneCount === 1;
+                  const hasTime = laneCount === 1;
                   return (
                     <EventBlock
                       hasTime={hasTime}

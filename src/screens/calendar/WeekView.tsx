@@ -18,12 +18,12 @@ import { formatDate } from '../../lib/time/format';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 export function WeekView({ selectedDay, onSelectDay, onOpenDay }: CalendarViewProps): ReactNode {
-  const { isPhone } = useScreenLayout();
+  const { isPhone, isLandscape } = useScreenLayout();
   const locale = useLocale();
   const range = getWeekRange(selectedDay, locale.weekStartsOn);
   const schedule = useSchedule(range);
   const formatDay = (day: CalendarDate): string => formatDate(parseCalendarDate(day), 'dayMonth', locale);
-  const Week = isPhone ? WeekList : WeekTimeGrid;
+  const Week = isLandscape && !isPhone ? WeekTimeGrid : WeekList;
 
   const actions = (
     <>

@@ -102,7 +102,7 @@ export function AddEventButton({ day }: { day: CalendarDate }): ReactNode {
 /** Renders nothing unless `count` is positive. */
 export function MoreEventsButton({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
   return count > 0 ? (
-    <Button label={`+${count}`} aria-label={`${count} more events`} onPress={onPress} />
+    <Button label={`+${count}`} aria-label={`Show ${count} more`} onPress={onPress} />
   ) : null;
 }
 

@@ -16,10 +16,11 @@ import { useScreenLayout } from '../../theme/useScreenLayout';
 
 export function WorldClockRow({ city }: { city: SavedCity }): ReactNode {
   const locale = useLocale();
-  const { isPhone, gap } = useScreenLayout();
+  const { isPhone, isPortraitPhone, gap } = useScreenLayout();
   const { removeCity } = useSavedCityEdits();
   const { localTime, isDaytime, dayText, offsetText } = getCityTime(city, useNow(), locale);
   const detail = `${dayText}, ${offsetText}`;
+  const wideTimeSize = isPhone ? 44 : 64;
   const detailText = (
     <Text variant={isPhone ? 'detail' : 'body'} color="muted" numberOfLines={1}>
       {detail}
@@ -33,21 +34,21 @@ export function WorldClockRow({ city }: { city: SavedCity }): ReactNode {
         aria-label={`${city.name}, ${formatTime(localTime, locale)}, ${isDaytime ? 'day' : 'night'}, ${detail}`}
         style={styles.fill}
       >
-        <View style={[styles.row, { gap: isPhone ? SPACING.sm : gap }]}>
+        <View style={[styles.row, { gap: isPortraitPhone ? SPACING.sm : gap }]}>
           <IconDisc
             icon={isDaytime ? 'white-balance-sunny' : 'weather-night'}
             fill={isDaytime ? 'amber' : 'violet'}
-            size={isPhone ? 28 : 52}
+            size={isPortraitPhone ? 28 : 48}
           />
           <View style={styles.fill}>
             <Text variant={isPhone ? 'body' : 'title'} weight="medium" numberOfLines={1}>
               {city.name}
             </Text>
-            {isPhone ? null : detailText}
+            {isPortraitPhone ? null : detailText}
           </View>
-          <TimeNumerals time={localTime} size={isPhone ? 30 : 64} />
+          <TimeNumerals time={localTime} size={isPortraitPhone ? 30 : wideTimeSize} />
         </View>
-        {isPhone ? detailText : null}
+        {isPortraitPhone ? detailText : null}
       </View>
       <IconButton
         icon="trash-can-outline"

@@ -17,6 +17,7 @@ import { useSaveCity, useSavedCities, useSavedCityEdits } from '../../hooks/citi
 import { useOpenSheet } from '../../hooks/ui/useSheets';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { CARD_PADDING } from '../../theme/tokens';
 
 export function WorldTab(): ReactNode {
   const cities = useSavedCities();
@@ -26,6 +27,9 @@ export function WorldTab(): ReactNode {
   const { fontScale } = useTheme();
   const { isPhone, isLandscape, gap } = useScreenLayout();
   const { width, height } = useTabSize();
+  const faceSize = isLandscape
+    ? { width: width * 0.29, height: height * 0.86 }
+    : { width: width - 2 * CARD_PADDING, height: height * 0.36 };
   const openCitySearch = (): void => openSheet(<CitySearchSheet onSelect={saveCity} />);
 
   if (cities.length === 0) {
@@ -36,18 +40,18 @@ export function WorldTab(): ReactNode {
     );
   }
   return (
-    <View style={[styles.tab, { gap }]}>
-      {isLandscape && !isPhone ? (
+    <View style={[styles.filling, { gap, flexDirection: isLandscape ? 'row' : 'column' }]}>
+      {isPhone ? null : (
         <Card>
           <CardLabel icon="map-marker" title="Here" />
-          <ClockFace hasDate faceId="analogue" size={{ width: width * 0.29, height: height * 0.86 }} />
+          <ClockFace hasDate faceId="analogue" size={faceSize} />
         </Card>
-      ) : null}
-      <ScrollView showsVerticalScrollIndicator={false} style={styles.list}>
+      )}
+      <ScrollView showsVerticalScrollIndicator={false} style={styles.filling}>
         <FieldGroup footer="These cities also appear in Weather.">
           <ReorderableList
             items={cities}
-            rowHeight={isPhone ? 84 * fontScale : 112}
+            rowHeight={isPhone ? 76 * fontScale : 112}
             getKey={({ id }) => id}
             getLabel={({ name }) => name}
             renderItem={(city) => <WorldClockRow city={city} />}
@@ -65,4 +69,4 @@ export function WorldTab(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ tab: { flex: 1, flexDirection: 'row' }, list: { flex: 1 } });
+const styles = StyleSheet.create({ filling: { flex: 1 } });

@@ -66,7 +66,7 @@ export function ProfileFormScreen({ navigation, route }: ScreenProps<'ProfileFor
             <View style={styles.name}>
               <TextField
                 label="Name"
-                placeholder="First name or nickname"
+                placeholder="First name"
                 autoCapitalize="words"
                 autoCorrect={false}
                 value={fields.name}

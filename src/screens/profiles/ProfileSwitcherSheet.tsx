@@ -58,7 +58,13 @@ function AvatarChoice({
           </View>
         ) : null}
       </View>
-      <Text variant="detail" weight={isSelected ? 'semibold' : 'medium'} align="center" numberOfLines={2}>
+      <Text
+        variant="detail"
+        weight={isSelected ? 'semibold' : 'medium'}
+        align="center"
+        numberOfLines={1}
+        style={styles.name}
+      >
         {name}
       </Text>
     </Touchable>
@@ -133,6 +139,7 @@ export function ProfileSwitcherSheet(): ReactNode {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
+  name: { maxWidth: '100%' },
   choice: { alignItems: 'center', gap: SPACING.xs, paddingHorizontal: 2 },
   ring: { padding: 4, borderWidth: 2, borderRadius: RADIUS.pill },
   lockBadge: { position: 'absolute', right: 0, bottom: 0, padding: 6, borderRadius: RADIUS.pill },

@@ -15,22 +15,21 @@ import { formatScale, type RecipeScale } from '../../lib/recipes/scaleIngredient
 import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
-const TABLET_PHOTO_HEIGHT = 232;
-
 function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }): ReactNode {
-  const { isPhone, safeSize } = useScreenLayout();
+  const { isPhone, isPortraitPhone, safeSize } = useScreenLayout();
   const { title, servings, totalTime, steps } = recipe;
+  const photoHeight = Math.round(safeSize.height * 0.27);
   const facts = [
     servings && `Serves ${servings}${scale === 1 ? '' : ` at ${formatScale(1)}`}`,
     totalTime,
     steps.length === 1 ? '1 step' : `${steps.length} steps`,
   ];
   return (
-    <Card style={[styles.summary, isPhone ? null : styles.row]}>
+    <Card style={[styles.summary, isPortraitPhone ? null : styles.row]}>
       <RecipePhoto
         listing={recipe}
-        height={isPhone ? safeSize.height / 4 : TABLET_PHOTO_HEIGHT}
-        style={isPhone ? null : styles.photo}
+        height={photoHeight}
+        style={isPortraitPhone ? null : [styles.photo, { minHeight: photoHeight }]}
       />
       <View style={styles.facts}>
         <Text variant="label" color="accent">
@@ -92,6 +91,6 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   wideColumn: { flex: 1.6 },
   summary: { padding: 0 },
-  photo: { width: '48%', height: 'auto', minHeight: TABLET_PHOTO_HEIGHT },
+  photo: { width: '42%', height: 'auto' },
   facts: { flexShrink: 1, justifyContent: 'center', gap: SPACING.xs, padding: CARD_PADDING },
 });

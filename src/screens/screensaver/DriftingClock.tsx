@@ -17,7 +17,7 @@ const MIN_FACE_HEIGHT = 64;
 export function DriftingClock({ tint, children }: PropsWithChildren<{ tint?: string }>): ReactNode {
   const { safeSize, safePadding, margin } = useScreenLayout();
   const bounds = { width: safeSize.width, height: safeSize.height - 2 * margin };
-  const width = Math.min(bounds.width * 0.86, bounds.height * 1.3, 620);
+  const width = Math.min(bounds.width * 0.86, bounds.height * 1.6, 620);
   const [footerSize, handleFooterLayout] = useMeasuredSize({ width, height: TOUCH_TARGET_SIZE });
   const faceHeight = clampNumber(bounds.height * 0.9 - footerSize.height, MIN_FACE_HEIGHT, width * 0.55);
   const size = { width, height: faceHeight + footerSize.height };

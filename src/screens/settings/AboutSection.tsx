@@ -63,5 +63,5 @@ export function AboutSection(): ReactNode {
 
 const styles = StyleSheet.create({
   icon: { width: 38, height: 38, borderRadius: 9 },
-  credit: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.xs },
+  credit: { paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm },
 });

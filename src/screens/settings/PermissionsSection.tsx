@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
@@ -12,6 +12,8 @@ import {
   type AccessStatus,
   type PermissionName,
 } from '../../lib/permissions/access';
+import { IconButton } from '../../components/IconButton';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const STATUS_TEXTS: Record<AccessStatus, { detail: string; action?: string }> = {
   undetermined: { detail: 'Not asked yet', action: 'Allow' },
@@ -23,19 +25,28 @@ const STATUS_TEXTS: Record<AccessStatus, { detail: string; action?: string }> = 
 
 function PermissionRow({ name }: { name: PermissionName }): ReactNode {
   const status = useAccessStatus(name);
+  const { isPortraitPhone } = useScreenLayout();
   const resolveAccess = useResolveAccess(name);
   const { label, icon, accentName } = PERMISSION_DESCRIPTIONS[name];
   const { detail, action } = status ? STATUS_TEXTS[status] : { detail: 'Checking…', action: undefined };
+
+  const renderButton = (actionLabel: string): ReactNode => {
+    const buttonProps: ButtonProps = {
+      label: actionLabel,
+      'aria-label': `${label}: ${actionLabel}`,
+      variant: hasAccess(status) ? 'secondary' : 'tinted',
+      onPress: resolveAccess,
+    };
+    return isPortraitPhone && status === 'denied' ? (
+      <IconButton {...buttonProps} icon="cog" />
+    ) : (
+      <Button {...buttonProps} />
+    );
+  };
+
   return (
     <FieldRow label={label} detail={detail} leading={<IconDisc icon={icon} fill={accentName} />}>
-      {action ? (
-        <Button
-          label={action}
-          aria-label={`${label}: ${action}`}
-          variant={hasAccess(status) ? 'secondary' : 'tinted'}
-          onPress={resolveAccess}
-        />
-      ) : null}
+      {action ? renderButton(action) : null}
     </FieldRow>
   );
 }

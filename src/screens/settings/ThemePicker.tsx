@@ -28,13 +28,13 @@ function LandscapeIllustration(): ReactNode {
 
 function ThemePreview(): ReactNode {
   const { gradient, colors, background, scheme } = useTheme();
-  const { isPhone } = useScreenLayout();
+  const { isPhone, isLandscape } = useScreenLayout();
   const { hours, minutes } = getClockParts(useNow(), useLocale());
   const cardStyle = { backgroundColor: scheme === 'light' ? colors.card : colors.control };
   return (
     <LinearGradient colors={gradient} style={[styles.preview, { borderColor: colors.control }]}>
       {background === 'photo' ? <LandscapeIllustration /> : null}
-      <Text variant="numeral" size={isPhone ? 30 : 40}>{`${hours}:${minutes}`}</Text>
+      <Text variant="numeral" size={isLandscape && !isPhone ? 40 : 30}>{`${hours}:${minutes}`}</Text>
       <View style={styles.cards}>
         <View style={[styles.card, styles.wideCard, cardStyle]} />
         <View style={[styles.card, { backgroundColor: colors.accent }]} />
@@ -51,7 +51,7 @@ interface ThemePickerProps {
 
 export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): ReactNode {
   const { accentName } = useTheme();
-  const { isLandscape } = useScreenLayout();
+  const { isPortraitPhone } = useScreenLayout();
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.picker}>
       {THEME_IDS.map((themeId) => {
@@ -61,7 +61,7 @@ export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): Re
           <PreviewOption
             key={themeId}
             label={name}
-            width={isLandscape ? '33.33%' : '50%'}
+            width={isPortraitPhone ? '50%' : '33.33%'}
             isSelected={isSelected}
             onPress={() => onSelect(themeId)}
           >

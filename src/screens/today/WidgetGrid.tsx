@@ -11,7 +11,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 /** The parts of a phone cell's height that are fixed, and that follow the text size. */
-const PHONE_CELL_HEIGHT = { fixed: 32, scaled: 44 };
+const PHONE_CELL_HEIGHT = { fixed: 36, scaled: 44 };
 
 /** A tablet shows the stored grid, transposed in portrait. A phone reflows it into scrolling columns. */
 export function WidgetGrid({ layout }: { layout: Layout }): ReactNode {

@@ -4,7 +4,7 @@ import type { WidgetType } from '../../lib/layout/widgetTypes';
 
 const LEADING_WIDGET_COUNT = 2;
 /** The clock has no card, so it needs less height than its cells give it. */
-const CLOCK_HEIGHT_SCALE = 0.62;
+const CLOCK_HEIGHT_SCALE = 0.57;
 const SORT_KEYS: Partial<Record<WidgetType, number>> = { leaveTime: -1, timers: -1, photos: 1 };
 
 function getSortKey({ type }: WidgetPlacement): number {

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     minHeight: 52,
     paddingHorizontal: CARD_PADDING,
-    paddingVertical: 6,
+    paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tile,
   },
   text: { flex: 1 },

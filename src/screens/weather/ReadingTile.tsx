@@ -21,14 +21,16 @@ interface ReadingTileProps extends Reading {
 
 export function ReadingTile({ icon, title, value, unit, detail, meter }: ReadingTileProps): ReactNode {
   const { fontScale } = useTheme();
-  const meterTileWidth = useScreenLayout().isPhone ? '100%' : METER_TILE_WIDTH * fontScale;
+  const { isPhone, isPortraitPhone } = useScreenLayout();
+  const meterTileWidth = isPhone ? '100%' : METER_TILE_WIDTH * fontScale;
+  const tileWidth = isPortraitPhone ? TILE_WIDTH : TILE_WIDTH * fontScale;
   return (
     <SkyCard
       accessible
       aria-label={[title, value, unit, detail].filter(Boolean).join(', ')}
       icon={icon}
       title={title}
-      style={[styles.tile, { flexBasis: meter ? meterTileWidth : TILE_WIDTH * fontScale }]}
+      style={[styles.tile, { flexBasis: meter ? meterTileWidth : tileWidth }]}
     >
       <View style={styles.reading}>
         <Text variant="numeral" weight="regular" size={30 * fontScale}>

@@ -59,6 +59,7 @@ function CalendarWidget({ size }: WidgetProps): ReactNode {
         <EventSummary
           key={entry.key}
           entry={entry}
+          hasEndTime={size.width > 240}
           hasLocation={size.width > 300}
           dayLabel={entry.day === firstDay ? null : describeDay(entry.day, today, locale)}
         />

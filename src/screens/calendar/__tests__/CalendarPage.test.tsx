@@ -80,6 +80,16 @@ describe('views', () => {
     expect(screen.getByRole('button', { name: 'Dentist, 9:00 – 10:00' })).toBeOnTheScreen();
   });
 
+  test('the week view counts events that have no room, and opens their day', async () => {
+    await renderCalendar(['Dentist', 'Optician', 'Vet'].map((title) => buildEvent({ id: title, title })));
+    await pressControl('tab', 'Week');
+    expect(screen.queryByText('Vet')).not.toBeOnTheScreen();
+
+    await pressButton('Show 1 more');
+
+    expect(screen.getByText('Vet')).toBeOnTheScreen();
+  });
+
   test('hiding a calendar affects only the active profile', async () => {
     await renderCalendar([buildEvent()], { records: { profiles: HOUSEHOLD_PROFILES } });
     await pressButton('Calendars and lists');

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { LOCALES } from '../../../../dev/fakes/system';
 import { TOKYO } from '../../../../dev/sample/cities';
-import { buildAlarm, buildTimer, buildTimers, buildWeekdayAlarms } from '../../../../test/builders/clock';
+import {
+  buildAlarm,
+  buildTimer,
+  buildTimers,
+  buildWeekdayAlarms,
+  WEEKDAYS,
+} from '../../../../test/builders/clock';
 import { buildLayout } from '../../../../test/builders/layout';
 import { listPendingTriggers, openClockTab, queryRingingOverlay } from '../../../../test/clockInteractions';
 import {
@@ -121,6 +127,18 @@ describe('alarms', () => {
     expect(services.notifications.listPending()).toMatchObject([
       { soundId: 'bells', trigger: { type: 'weekly', day: 5, time: '15:02' } },
     ]);
+  });
+
+  test.each([
+    ['weekday', { repeatDays: WEEKDAYS }, 5],
+    ['single', {}, 1],
+    ['disabled', { repeatDays: WEEKDAYS, enabled: false }, 0],
+  ])('the next 7 days list each ring of a %s alarm', async (_, overrides, expectedRingCount) => {
+    await renderApp({ records: { alarms: [buildAlarm(overrides)] } });
+
+    await openClockTab('Alarms');
+
+    expect(screen.getAllByText('No alarm')).toHaveLength(7 - expectedRingCount);
   });
 
   test('an alarm that cannot be scheduled is refused with a message', async () => {

@@ -109,13 +109,13 @@ describe('the frame', () => {
   });
 });
 
-test('a portrait photo is shown whole over a blurred fill', async () => {
+test('a portrait photo is shown whole between two blurred fills', async () => {
   await renderApp();
 
   await openPhotoFrame('Postcards');
 
   expect(screen.getByTestId('slide-photo')).toHaveProp('contentFit', 'contain');
-  expect(screen.getByTestId('slide-fill').props.blurRadius).toBeGreaterThan(0);
+  expect(screen.getAllByTestId('slide-fill').map(({ props }) => props.blurRadius > 0)).toEqual([true, true]);
 });
 
 test('the first of 50,000 photos appears after reading only it and the next', async () => {
