@@ -15,7 +15,8 @@ export interface CookingControls {
   stepTimers: { durationSec: number; timer: Timer | undefined }[];
   showNextStep: () => void;
   showPreviousStep: () => void;
-  startStepTimer: (durationSec: number) => void;
+  /** Returns the reason for a refusal, which it also shows, or null. */
+  startStepTimer: (durationSec: number) => string | null;
 }
 
 export function useCookingControls({ id, title, steps }: Recipe): CookingControls {
@@ -45,6 +46,7 @@ export function useCookingControls({ id, title, steps }: Recipe): CookingControl
     startStepTimer: (durationSec) => {
       const { error } = startTimer(durationSec, timerLabel);
       if (error) showToast({ message: error });
+      return error;
     },
   };
 }

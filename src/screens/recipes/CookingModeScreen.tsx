@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CurrentStep } from './CurrentStep';
+import { HandsFreeStatus, HandsFreeSwitch } from './HandsFreeControls';
 import { RecipePhoto } from './RecipePhoto';
 import { StepIngredients } from './StepIngredients';
 import { Button } from '../../components/Button';
@@ -11,6 +12,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { useCookingControls } from '../../hooks/recipes/useCookingControls';
 import { useCookingPosition } from '../../hooks/recipes/useCookingPositions';
 import { useCookingWakeLock } from '../../hooks/recipes/useCookingWakeLock';
+import { useHandsFreeCooking } from '../../hooks/speech/useHandsFreeCooking';
 import type { ScreenProps } from '../../navigation/types';
 import { AREA_ACCENTS } from '../../theme/palettes';
 import { ThemeScope, useTheme } from '../../theme/ThemeProvider';
@@ -38,6 +40,7 @@ export function CookingModeScreen({ navigation, route }: ScreenProps<'CookingMod
   const controls = useCookingControls(recipe);
   const { stepIndex, stepText, isLastStep } = controls;
   const recordActivity = useCookingWakeLock(stepIndex);
+  const handsFree = useHandsFreeCooking(controls, recordActivity);
   const buttonStyle = { minHeight: isPhone ? 60 : 84, borderRadius: RADIUS.card };
 
   const finishCooking = (): void => {
@@ -59,7 +62,12 @@ export function CookingModeScreen({ navigation, route }: ScreenProps<'CookingMod
     <ThemeScope accentName={AREA_ACCENTS.recipes}>
       <ScreenFrame
         title={recipe.title}
-        actions={<HeaderTimerChip />}
+        actions={
+          <>
+            <HeaderTimerChip />
+            <HandsFreeSwitch {...handsFree} />
+          </>
+        }
         onClose={stepIndex === 0 ? finishCooking : () => navigation.goBack()}
       >
         <StepProgress stepIndex={stepIndex} stepCount={recipe.steps.length} />
@@ -70,6 +78,7 @@ export function CookingModeScreen({ navigation, route }: ScreenProps<'CookingMod
           <View style={[styles.fill, { gap }]}>
             <CurrentStep controls={controls} stepCount={recipe.steps.length} />
             {isLandscape ? null : ingredientPanel}
+            {handsFree.isOn ? <HandsFreeStatus phase={handsFree.phase} /> : null}
             <View style={[styles.row, { gap }]}>
               <Button
                 isLarge
