@@ -18,9 +18,9 @@ const ALARM_PATTERN = new RegExp(
 );
 /** Matches the time in "a 7 am alarm". */
 const LEADING_TIME_PATTERN = /(\d[\d:.]*(?: ?[ap]\.?m\.?| o['’]clock)?) alarm\b/i;
-/** Marks a question, a negative duration, or a change to an existing timer or alarm. */
+/** Marks a question, or a change to an existing timer or alarm. */
 const NON_LABEL_PATTERN =
-  /- |\b(?:minus|an?|the|my|to|no|not|don['’]?t|cancel|stop|delete|remove|clear|pause|resume|reset|extend|snooze|dismiss|disable|change|move|off|is|what|how)\b/i;
+  /\b(?:an?|the|my|to|no|not|don['’]?t|cancel|stop|delete|remove|clear|pause|resume|reset|extend|snooze|dismiss|disable|change|move|off|is|what|how)\b/i;
 
 function formatLabel(label: string | undefined): string | undefined {
   return label ? capitalizeText(label.trim()) : undefined;
@@ -30,6 +30,7 @@ export function parseTimerPhrase(phrase: string): Command | null {
   const [duration, secondDuration] = findDurations(phrase);
   if (!duration || secondDuration) return null;
   const precedingText = phrase.slice(0, duration.startIndex).replace(/(?:,| for| of| to) $/i, ' ');
+  if (/(?:-|minus )$/i.test(precedingText)) return null;
   const match = TIMER_PATTERN.exec(normalizeText(precedingText + phrase.slice(duration.endIndex)));
   if (!match || NON_LABEL_PATTERN.test(match[1] ?? '')) return null;
   return { type: 'setTimer', durationSec: duration.durationSec, label: formatLabel(match[2] ?? match[1]) };
