@@ -130,7 +130,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/device/**', 'src/components/{Text,TextField}.tsx'],
+    files: ['src/device/**', 'src/components/{Text,TextField}.tsx', 'dev/controlPanel/PlainTextInput.tsx'],
     rules: { 'no-restricted-imports': ['error', { paths: bundleSizeRestrictions }] },
   },
   {

@@ -13,7 +13,12 @@ function createProject(platform, testMatch) {
       [BABEL_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
     // Jest has no XMLHttpRequest, so axios uses its Node transport.
-    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^axios$': require.resolve('axios'),
+      // Jest 29 does not resolve this package's wildcard exports.
+      '^chrono-node/en$': require.resolve('chrono-node/en'),
+    },
     testEnvironment: '<rootDir>/test/environment.js',
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   };

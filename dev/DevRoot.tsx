@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../App';
 import { ControlPanel } from './controlPanel/ControlPanel';
 import { resetDevSession, startDevSession, type DevSession } from './devSession';
 import { DialogHost } from './fakes/DialogHost';
+import { TypedSpeechInput } from './fakes/TypedSpeechInput';
 import { parseLaunchOptions } from './launchOptions';
 import type { ScenarioName } from './scenarios';
 import { ServicesContext } from '../src/services/useServices';
@@ -22,15 +24,16 @@ export function DevRoot(): ReactNode {
     void resetDevSession({ ...session.options, scenario }).then(setSession);
 
   return (
-    <View key={session.id} style={styles.root}>
+    <SafeAreaProvider key={session.id} style={styles.root}>
       <App services={session.services} />
       <DialogHost dialogs={session.services.dialogs} />
       {session.options.controlPanel === 'on' ? (
         <ServicesContext value={session.services}>
+          <TypedSpeechInput speech={session.services.speech} />
           <ControlPanel session={session} onSelectScenario={restartWithScenario} />
         </ServicesContext>
       ) : null}
-    </View>
+    </SafeAreaProvider>
   );
 }
 

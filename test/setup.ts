@@ -15,6 +15,7 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-speech-recognition', () => jest.requireActual('./speechRecognitionMock'));
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 
 fc.configureGlobal({ seed: 20270409 });

@@ -10,6 +10,7 @@ import { useTheme } from '../../src/theme/ThemeProvider';
 import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
 import type { DevSession } from '../devSession';
 import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
+import { CommandControls } from './CommandControls';
 import { HomeControls } from './HomeControls';
 import { MusicControls } from './MusicControls';
 import { ProfileControls } from './ProfileControls';
@@ -57,6 +58,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
           ))}
         </FieldGroup>
         <HomeControls services={session.services} />
+        <CommandControls services={session.services} />
         <ProfileControls services={session.services} />
         <MusicControls music={session.services.music} />
         <ServiceControls session={session} />

@@ -6,6 +6,7 @@ import {
   createFakeTravelTimeSource,
   type FakeCalendarSource,
 } from './calendar';
+import { createFakeCommandSource, type FakeCommandSource } from './commands';
 import { createFakeContext, type FakeContext, type HouseholdSize } from './fakeContext';
 import { createFakeHome, type FakeHome } from './home';
 import { InlineOverlayWindow } from './InlineOverlayWindow';
@@ -17,6 +18,7 @@ import { createFakePhotoSource } from './photos';
 import { createFakeRecipeSource } from './recipes';
 import { createFakeReminderSource } from './reminders';
 import { createFakeOwnerAuthentication, fakeCrypto, type FakeOwnerAuthentication } from './security';
+import { createFakeSpeech, type FakeSpeech } from './speech';
 import { addWriteFaults } from './storage';
 import {
   createFakeConnectivity,
@@ -47,6 +49,7 @@ export interface FakeServices extends Services {
   context: FakeContext;
   audio: FakeAudio;
   calendar: FakeCalendarSource;
+  commands: FakeCommandSource;
   dialogs: FakeDialogs;
   home: FakeHome;
   keepAwake: FakeKeepAwake;
@@ -55,6 +58,7 @@ export interface FakeServices extends Services {
   music: FakeMusicSource;
   ownerAuthentication: FakeOwnerAuthentication;
   permissions: FakePermissions;
+  speech: FakeSpeech;
 }
 
 export function createFakeServices(options: FakeServiceOptions): FakeServices {
@@ -70,6 +74,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     calendar: createFakeCalendarSource(context),
     reminders: createFakeReminderSource(context),
     travelTime: createFakeTravelTimeSource(context),
+    commands: createFakeCommandSource(),
     connectivity: createFakeConnectivity(context),
     crypto: fakeCrypto,
     dialogs: createFakeDialogs(),
@@ -86,6 +91,7 @@ export function createFakeServices(options: FakeServiceOptions): FakeServices {
     recipes: createFakeRecipeSource(context),
     photos: createFakePhotoSource(context),
     secureStorage: options.secureStorage,
+    speech: createFakeSpeech(context),
     storage: addWriteFaults(options.storage, context),
     weather: createFakeWeatherSource(context),
     DateTimePicker: TypedDateTimePicker,

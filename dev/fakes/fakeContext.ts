@@ -17,6 +17,7 @@ export const FAULT_TARGETS = [
   'contacts',
   'travelTime',
   'music',
+  'speech',
   'cookbook',
   'mealDb',
 ] as const;

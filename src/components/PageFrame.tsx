@@ -17,13 +17,19 @@ interface PageFrameProps extends PropsWithChildren {
 
 /** The background, header and margins of a page in the pager. `children` get `pageSize`. */
 export function PageFrame({ title, background, children }: PageFrameProps): ReactNode {
-  const { safePadding, gap } = useScreenLayout();
+  const { safePadding, gap, isPhone } = useScreenLayout();
   const accessories = use(PageAccessoriesContext);
   return (
     <View style={[styles.page, safePadding]}>
       {background ?? <Background />}
       <View style={styles.header}>
-        <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          size={isPhone ? 22 : undefined}
+          numberOfLines={1}
+          style={styles.title}
+        >
           {title}
         </Text>
         {accessories}

@@ -10,6 +10,7 @@ import { deviceBirthdays } from './calendar/birthdaySource';
 import { deviceCalendar } from './calendar/calendarSource';
 import { eventKitReminders } from './calendar/reminderSource';
 import { createTravelTimeSource } from './calendar/travelTimeSource';
+import { createCommandSource } from './commands/commandSource';
 import { deviceConnectivity } from './connectivity';
 import { deviceCrypto } from './crypto';
 import { deviceDialogs } from './dialogs';
@@ -29,6 +30,7 @@ import { deviceOwnerAuthentication } from './ownerAuthentication';
 import { devicePermissions } from './permissions';
 import { devicePhotos } from './photoSource';
 import { deviceSecureStorage } from './secureStorage';
+import { createSpeechService } from './speech/speechService';
 import { createHttpClient } from '../api/httpClient';
 import { createRecipeSource } from '../api/recipes/createRecipeSource';
 import { createWeatherSource } from '../api/weather/createWeatherSource';
@@ -36,8 +38,9 @@ import type { Services } from '../services/Services';
 
 export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): Services {
   const http = createHttpClient({ userAgent: settings.userAgent });
+  const audio = createAudioSessionManager();
   return {
-    audio: createAudioSessionManager(),
+    audio,
     brightness: deviceBrightness,
     browser: deviceBrowser,
     birthdays: deviceBirthdays,
@@ -45,6 +48,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     reminders:
       Platform.OS === 'ios' ? eventKitReminders : createStoredReminderSource(AsyncStorage, deviceCrypto),
     travelTime: createTravelTimeSource(),
+    commands: createCommandSource(),
     connectivity: deviceConnectivity,
     crypto: deviceCrypto,
     dialogs: deviceDialogs,
@@ -61,6 +65,7 @@ export function createDeviceServices(settings: BuildSettings = BUILD_SETTINGS): 
     recipes: createRecipeSource(http, settings),
     photos: devicePhotos,
     secureStorage: deviceSecureStorage,
+    speech: createSpeechService(audio),
     storage: AsyncStorage,
     weather: createWeatherSource(http, settings.weatherEndpoints),
     DateTimePicker: NativeDateTimePicker,

@@ -1,10 +1,11 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
 import * as Calendar from 'expo-calendar';
 import * as Contacts from 'expo-contacts';
 import * as Location from 'expo-location';
 import * as MediaLibrary from 'expo-media-library';
 import { Linking, Platform } from 'react-native';
 
-import { HOME_PERMISSION, MICROPHONE_PERMISSION } from './home/deviceHome';
+import { HOME_PERMISSION } from './home/deviceHome';
 import { musicPermission } from './music/musicSource';
 import { NOTIFICATION_PERMISSION } from './notifications';
 import { adaptExpoPermission, createFixedPermission, type PermissionAdapter } from './permissionAdapter';
@@ -13,7 +14,7 @@ import type { PermissionService } from '../services/system';
 
 const PERMISSION_ADAPTERS: Record<PermissionName, PermissionAdapter> = {
   home: HOME_PERMISSION,
-  microphone: MICROPHONE_PERMISSION,
+  microphone: adaptExpoPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
   location: adaptExpoPermission(
     Location.getForegroundPermissionsAsync,
     Location.requestForegroundPermissionsAsync,

@@ -1,3 +1,4 @@
+import { useCommandRequests } from '../components/commands/useCommandRequests';
 import { useClockScheduling } from '../hooks/clock/useClockScheduling';
 import { useHomeEffects } from '../hooks/home/useHomeEffects';
 import { useProfileAutoLock } from '../hooks/profiles/useProfileAutoLock';
@@ -17,5 +18,6 @@ export function AppEffects(): null {
   useProfileAutoLock();
   useClockScheduling();
   useHomeEffects();
+  useCommandRequests();
   return null;
 }

@@ -1,12 +1,14 @@
 import type { AudioSessionManager } from './audio';
 import type { BrightnessService } from './brightness';
 import type { BirthdaySource, CalendarSource, ReminderSource, TravelTimeSource } from './calendar';
+import type { CommandSource } from './commands';
 import type { HomeSource } from './home';
 import type { MusicSource } from './music';
 import type { NativeViews } from './nativeViews';
 import type { NotificationService } from './notifications';
 import type { PhotoSource } from './photos';
 import type { RecipeSource } from './recipes';
+import type { SpeechService } from './speech';
 import type {
   BrowserService,
   ConnectivitySource,
@@ -31,6 +33,7 @@ export interface Services extends NativeViews {
   calendar: CalendarSource;
   reminders: ReminderSource;
   travelTime: TravelTimeSource;
+  commands: CommandSource;
   connectivity: ConnectivitySource;
   crypto: CryptoService;
   dialogs: DialogService;
@@ -47,6 +50,7 @@ export interface Services extends NativeViews {
   recipes: RecipeSource;
   photos: PhotoSource;
   secureStorage: KeyValueStorage;
+  speech: SpeechService;
   storage: KeyValueStorage;
   weather: WeatherSource;
 }

@@ -1,6 +1,6 @@
 import { readGeneratedConfig } from './generatedConfig';
 
-const { ios, android } = readGeneratedConfig();
+const { ios } = readGeneratedConfig();
 
 test('iOS has the HomeKit entitlement', () => {
   expect(ios.entitlements['com.apple.developer.homekit']).toBe(true);
@@ -12,9 +12,3 @@ test.each(['NSHomeKitUsageDescription', 'NSMicrophoneUsageDescription'])(
     expect(ios.infoPlist[key]).toMatch(/^Sconce /);
   },
 );
-
-test('Android, which has no Talk, does not ask for the microphone', () => {
-  const names = android.manifest.manifest['uses-permission'].map(({ $ }) => $['android:name']);
-
-  expect(names).not.toContain('android.permission.RECORD_AUDIO');
-});

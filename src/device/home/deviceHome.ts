@@ -1,10 +1,8 @@
-import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-
 import { createHomeKitSource } from './createHomeKitSource';
 import { homeKitBridge, type HomeKitBridgeModule } from '../../../modules/home-kit-bridge';
 import { ServiceError } from '../../lib/serviceError';
 import type { HomeSource } from '../../services/home';
-import { adaptExpoPermission, UNSUPPORTED_PERMISSION, type PermissionAdapter } from '../permissionAdapter';
+import { UNSUPPORTED_PERMISSION, type PermissionAdapter } from '../permissionAdapter';
 
 function rejectRequest(): Promise<never> {
   return Promise.reject(new ServiceError('refused', 'The HomeKitBridge native module is absent'));
@@ -28,11 +26,6 @@ function adaptHomeKitPermission(bridge: HomeKitBridgeModule): PermissionAdapter 
 }
 
 export const HOME_PERMISSION = homeKitBridge ? adaptHomeKitPermission(homeKitBridge) : UNSUPPORTED_PERMISSION;
-
-/** Only Talk uses the microphone, so it is unsupported wherever HomeKit is. */
-export const MICROPHONE_PERMISSION = homeKitBridge
-  ? adaptExpoPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)
-  : UNSUPPORTED_PERMISSION;
 
 export function createDeviceHome(): HomeSource {
   return homeKitBridge ? createHomeKitSource(homeKitBridge) : UNSUPPORTED_HOME;

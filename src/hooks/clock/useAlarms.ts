@@ -9,7 +9,7 @@ import {
 import { getAlarmCapacityError } from '../../lib/clock/notificationPlan';
 import { DEFAULT_ALARM_SOUND_ID } from '../../lib/clock/sounds';
 import { useServices } from '../../services/useServices';
-import { useRecords, useStores } from '../../store/appState';
+import { useRecords, useSession, useStores } from '../../store/appState';
 import { saveAlarm, type SaveResult } from '../../store/clock/clockActions';
 import { useActiveProfileId } from '../profiles/useActiveProfile';
 import { useTimeSelector } from '../time/useNow';
@@ -48,11 +48,12 @@ export function useSaveAlarm(): (
 ) => SaveResult<StoredAlarm> {
   const { crypto } = useServices();
   const stores = useStores();
-  const profileId = useActiveProfileId();
+  const { activeProfileId } = useSession();
   const promptForNotifications = useNotificationPrompt();
 
   return (fields, existingId) => {
     const id = existingId ?? crypto.createId();
+    const profileId = activeProfileId.getState();
     const result = saveAlarm(stores, { ...DEFAULT_ALARM_FIELDS, ...fields, id, profileId, enabled: true });
     if (result.error === null) void promptForNotifications();
     return result;

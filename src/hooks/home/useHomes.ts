@@ -18,7 +18,14 @@ const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 /** Accessories change many times a second, so they are in the session's store and not in the query. */
 type HomeListing = Omit<Home, 'accessories'>;
 
-function useHomesQueryOptions(): UseQueryOptions<HomeListing[], ServiceError> {
+export function findSelectedHome(
+  homes: HomeListing[] | undefined,
+  homeId: string | null,
+): HomeListing | undefined {
+  return homes?.find(({ id }) => id === homeId) ?? homes?.[0];
+}
+
+export function useHomesQueryOptions(): UseQueryOptions<HomeListing[], ServiceError> {
   const { home } = useServices();
   const { accessories } = useSession().home;
   return {
@@ -80,7 +87,7 @@ export function useHomes(): HomesState {
   const homes = useHasHomeAccess() ? data : undefined;
   return {
     homes,
-    selectedHome: homes?.find(({ id }) => id === selectedHomeId) ?? homes?.[0],
+    selectedHome: findSelectedHome(homes, selectedHomeId),
     error,
     reloadHomes: () => void refetch(),
   };

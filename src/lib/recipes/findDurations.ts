@@ -19,7 +19,7 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const UNIT_SEC_BY_INITIAL: Record<string, number> = { s: 1, m: 60, h: 3600, d: 86_400, w: 604_800 };
 
 const DIGIT_WORD = `(?:${SMALL_NUMBERS.slice(0, 9).join('|')})`;
-const TWO_DIGIT_WORDS = `(?:(?:${TENS.join('|')})(?:[ -]${DIGIT_WORD})?|${SMALL_NUMBERS.join('|')})`;
+export const TWO_DIGIT_WORDS = `(?:(?:${TENS.join('|')})(?:[ -]${DIGIT_WORD})?|${SMALL_NUMBERS.join('|')})`;
 const NUMBER_WORDS = `(?:(?:a|${DIGIT_WORD}) hundred(?: (?:and )?${TWO_DIGIT_WORDS})?|${TWO_DIGIT_WORDS})`;
 const FRACTION_WORDS = '(?:three[ -]quarters?|(?:(?:a|one)[ -])?(?:half|quarter))';
 const AMOUNT = `(?:${FRACTION_WORDS}|(?:${NUMERAL}|${NUMBER_WORDS})(?:[ -]and[ -]${FRACTION_WORDS})?|(?:an?|another)(?= ))`;
@@ -39,7 +39,7 @@ function addNumberWord(total: number, word: string): number {
   return total + (TENS.includes(word) ? (TENS.indexOf(word) + 2) * 10 : SMALL_NUMBERS.indexOf(word) + 1);
 }
 
-function parseAmount(amount: string): number {
+export function parseAmount(amount: string): number {
   const suffix = FRACTION_SUFFIX_PATTERN.exec(amount);
   if (suffix) {
     const fraction = suffix[0].includes('half') ? 0.5 : suffix[0].includes('three') ? 0.75 : 0.25;

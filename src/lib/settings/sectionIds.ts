@@ -5,6 +5,7 @@ export const SETTINGS_SECTION_IDS = [
   'screensaver',
   'night',
   'cameraAlerts',
+  'voice',
   'units',
   'profile',
   'permissions',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { HeaderTimerChip } from '../../components/clock/HeaderTimerChip';
+import { MicrophoneButton } from '../../components/commands/MicrophoneButton';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -47,6 +48,7 @@ export function PageAccessories({ pageId }: { pageId: PageId }): ReactNode {
       <HeaderTimerChip />
       <MissedRingButton />
       {hasClock ? <HeaderClock /> : null}
+      <MicrophoneButton />
       <AvatarButton />
     </>
   );
