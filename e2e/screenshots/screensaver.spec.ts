@@ -1,6 +1,6 @@
 import { buildTimer } from '../../test/builders/clock';
 import { buildScreenSettings } from '../../test/builders/settings';
-import { defineScreenshot } from '../support/screenshots';
+import { defineScreenshot, freezeDate } from '../support/screenshots';
 
 const NIGHT_TIME = '2027-04-08T23:30:00+01:00';
 const PHOTO_SETTINGS = { saverType: 'photos', albumId: 'summer' };
@@ -8,12 +8,13 @@ const PHOTO_SETTINGS = { saverType: 'photos', albumId: 'summer' };
 function defineScreensaverScreenshot(name, settings, time) {
   const records = {
     screenSettings: [buildScreenSettings({ idleMin: 1, ...settings })],
-    timers: time ? [] : [buildTimer('Eggs', 320, { durationSec: 420 })],
+    timers: time ? [] : [buildTimer('Eggs', 342, { durationSec: 420 })],
   };
   defineScreenshot(name, { records, time }, async (page) => {
     await page.clock.fastForward('01:05');
     await page.getByLabel('Wake the display').waitFor();
     await page.clock.runFor(600);
+    if (!time) await freezeDate(page, 90);
   });
 }
 

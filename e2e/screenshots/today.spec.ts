@@ -1,11 +1,14 @@
 import { buildTimer } from '../../test/builders/clock';
 import { buildLayout } from '../../test/builders/layout';
 import { openPage, pressButton } from '../support/fixtures';
-import { defineScreenshot, setFaultModes } from '../support/screenshots';
+import { defineScreenshot, freezeDate, setFaultModes } from '../support/screenshots';
 
-defineScreenshot('today', { records: { timers: [buildTimer('Eggs', 256, { durationSec: 420 })] } }, (page) =>
-  page.evaluate(() => globalThis.fakeServices.music.player.resumePlayback()),
-);
+const timers = [buildTimer('Eggs', 282, { durationSec: 420 })];
+
+defineScreenshot('today', { records: { timers } }, async (page) => {
+  await freezeDate(page, 30);
+  await page.evaluate(() => globalThis.fakeServices.music.player.resumePlayback());
+});
 defineScreenshot('today-empty', { scenario: 'empty' });
 defineScreenshot('today-suggested', { scenario: 'empty' }, (page) =>
   pressButton(page, 'Use suggested layout'),

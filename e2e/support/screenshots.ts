@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from './config';
-import { openApp, openPage, test } from './fixtures';
+import { openApp, openPage, SAMPLE_TIME, test } from './fixtures';
 
 const SETTLE_TIME_MS = 400;
 
@@ -31,6 +31,12 @@ export function setAccessStatus(page, permission, status) {
     (values) => globalThis.fakeServices.permissions.changeStatus(...values),
     [permission, status],
   );
+}
+
+/** Stops the date at `elapsedSec` after the sample time, so that countdowns read the same in every run. */
+export async function freezeDate(page, elapsedSec) {
+  await page.clock.setFixedTime(Date.parse(SAMPLE_TIME) + elapsedSec * 1000);
+  await page.clock.runFor(1000);
 }
 
 export function isPhoneViewport(page) {

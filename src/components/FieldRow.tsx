@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
-  value: { maxWidth: '55%' },
+  value: { flexShrink: 0, maxWidth: '55%' },
 });

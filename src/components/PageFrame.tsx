@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Background } from './Background';
 import { Text } from './Text';
-import { HEADER_HEIGHT, PAGE_FOOTER_HEIGHT, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT, PAGE_FOOTER_HEIGHT, PHONE_TITLE_SIZE, SPACING } from '../theme/tokens';
 import { useScreenLayout } from '../theme/useScreenLayout';
 
 /** The controls that the pager puts at the end of every page's header. */
@@ -26,7 +26,7 @@ export function PageFrame({ title, background, children }: PageFrameProps): Reac
         <Text
           role="heading"
           variant="title"
-          size={isPhone ? 22 : undefined}
+          size={isPhone ? PHONE_TITLE_SIZE : undefined}
           numberOfLines={1}
           style={styles.title}
         >

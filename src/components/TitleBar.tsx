@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { HEADER_HEIGHT, SPACING } from '../theme/tokens';
+import { HEADER_HEIGHT, PHONE_TITLE_SIZE, SPACING } from '../theme/tokens';
+import { useScreenLayout } from '../theme/useScreenLayout';
 
 export interface TitleBarProps {
   title: string;
@@ -27,6 +28,7 @@ export function TitleBar({
   isSaving,
   actions,
 }: TitleBarProps & { titleVariant: 'title' | 'heading' }): ReactNode {
+  const { isPhone } = useScreenLayout();
   return (
     <View style={styles.bar}>
       <IconButton
@@ -34,7 +36,13 @@ export function TitleBar({
         label={isNested ? 'Back' : 'Close'}
         onPress={onClose}
       />
-      <Text role="heading" variant={titleVariant} numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant={titleVariant}
+        size={isPhone ? PHONE_TITLE_SIZE : undefined}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}

@@ -5,6 +5,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 18, xl: 24 };
 export const CARD_PADDING = SPACING.lg;
 export const TOUCH_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 68;
+/** A phone's header shares its width with up to three controls, so its title has a fixed size. */
+export const PHONE_TITLE_SIZE = 22;
 export const PAGE_FOOTER_HEIGHT = 36;
 
 export const SPRING_CONFIG = { duration: 250, dampingRatio: 0.85 };

@@ -3,7 +3,18 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useRemainingSec } from '../../hooks/clock/useTimers';
 import type { Timer } from '../../lib/clock/timer';
 import { useTheme } from '../../theme/ThemeProvider';
-import { ArcGauge } from '../ArcGauge';
+import { Arc, ArcGauge } from '../ArcGauge';
+
+function TimerArc({ timer }: { timer: Timer }): ReactNode {
+  const { colors } = useTheme();
+  const fraction = useRemainingSec(timer) / Math.max(timer.durationSec, timer.remainingSec);
+  return (
+    <Arc
+      range={fraction > 0 ? [0, fraction] : null}
+      color={timer.state === 'running' ? colors.accent : colors.muted}
+    />
+  );
+}
 
 /** The remaining fraction of `timer`, around `children`. */
 export function TimerRing({
@@ -11,15 +22,8 @@ export function TimerRing({
   diameter,
   children,
 }: PropsWithChildren<{ timer: Timer; diameter: number }>): ReactNode {
-  const { colors } = useTheme();
-  const fraction = useRemainingSec(timer) / Math.max(timer.durationSec, timer.remainingSec);
   return (
-    <ArcGauge
-      size={diameter}
-      strokeWidth={Math.max(4, diameter * 0.05)}
-      color={timer.state === 'running' ? colors.accent : colors.muted}
-      filledRange={fraction > 0 ? [0, fraction] : null}
-    >
+    <ArcGauge size={diameter} strokeWidth={Math.max(4, diameter * 0.05)} arc={<TimerArc timer={timer} />}>
       {children}
     </ArcGauge>
   );

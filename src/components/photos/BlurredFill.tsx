@@ -7,9 +7,11 @@ import { clampNumber } from '../../lib/math';
 import type { Photo } from '../../lib/photos/photo';
 
 const THUMBNAIL_SIDE = 160;
-const BLUR_RADIUS = 6;
+const BLUR_RADIUS = 5;
 /** The fraction of the thumbnail, at each edge, that the blur makes translucent. It is kept out of sight. */
-const TRANSLUCENT_FRACTION = 0.12;
+const TRANSLUCENT_FRACTION = 0.1;
+/** A gap shows at most this much of the photo, so that the subject is not repeated. */
+const MAX_REFLECTED_FRACTION = 0.2;
 const OVERSCAN = 1 / (1 - 2 * TRANSLUCENT_FRACTION);
 
 /** Lays a reflection out as a thumbnail, so that it is decoded as one, and scales it over the gap in `direction`. */
@@ -22,7 +24,7 @@ function getReflectionStyle(photo: Size, bounds: Size, direction: number): ViewS
   const isVertical = aspectRatio > bounds.width / bounds.height;
   const photoLength = (isVertical ? bounds.width / aspectRatio : bounds.height * aspectRatio) || 0;
   const gapLength = ((isVertical ? bounds.height : bounds.width) - photoLength) / 2;
-  const visibleLength = Math.max(photoLength, 2 * gapLength);
+  const visibleLength = Math.max(photoLength, gapLength / MAX_REFLECTED_FRACTION);
   const offset = (direction * (photoLength + visibleLength)) / 2;
   const scaleX = (OVERSCAN * (isVertical ? bounds.width : -visibleLength)) / width;
   const scaleY = (OVERSCAN * (isVertical ? -visibleLength : bounds.height)) / height;

@@ -27,23 +27,25 @@ export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
           onLayout={day === today ? scrollToRow : undefined}
           style={[styles.day, { borderColor: colors.hairline }]}
         >
-          <WeekdayButton day={day} direction="column" onOpenDay={onOpenDay} />
-          <View style={styles.blocks}>
-            {entries.length === 0 ? (
-              <Text variant="detail" color="muted">
-                Nothing planned
-              </Text>
-            ) : null}
-            {entries.slice(0, MAX_BLOCK_COUNT).map((entry) => (
-              <EventBlock
-                key={entry.key}
-                entry={entry}
-                titleLineCount={2}
-                isCompact={false}
-                style={styles.block}
-              />
-            ))}
-            <MoreEventsButton count={entries.length - MAX_BLOCK_COUNT} onPress={() => onOpenDay(day)} />
+          <View style={styles.row}>
+            <WeekdayButton day={day} direction="column" onOpenDay={onOpenDay} />
+            <View style={styles.blocks}>
+              {entries.length === 0 ? (
+                <Text variant="detail" color="muted">
+                  Nothing planned
+                </Text>
+              ) : null}
+              {entries.slice(0, MAX_BLOCK_COUNT).map((entry) => (
+                <EventBlock
+                  key={entry.key}
+                  entry={entry}
+                  titleLineCount={2}
+                  isCompact={false}
+                  style={styles.block}
+                />
+              ))}
+              <MoreEventsButton count={entries.length - MAX_BLOCK_COUNT} onPress={() => onOpenDay(day)} />
+            </View>
           </View>
         </View>
       ))}
@@ -53,14 +55,8 @@ export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
 
 const styles = StyleSheet.create({
   week: { flexGrow: 1 },
-  day: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: SPACING.md,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-  },
+  day: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.sm, borderTopWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   block: { flexGrow: 1, maxWidth: 280, flexShrink: 1 },
   blocks: { flex: 1, alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

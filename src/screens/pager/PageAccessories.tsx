@@ -41,8 +41,8 @@ function AvatarButton(): ReactNode {
 
 /** The controls at the end of every page's header. */
 export function PageAccessories({ pageId }: { pageId: PageId }): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
-  const hasClock = pageId !== 'today' && (!isPhone || isLandscape);
+  const { isPortraitPhone } = useScreenLayout();
+  const hasClock = pageId !== 'today' && !isPortraitPhone;
   return (
     <>
       <HeaderTimerChip />

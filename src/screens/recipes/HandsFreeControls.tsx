@@ -11,8 +11,8 @@ import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 export function HandsFreeSwitch({ isOn, toggleHandsFree }: HandsFreeCooking): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
-  const Control = isPhone && !isLandscape ? IconButton : Button;
+  const { isPortraitPhone } = useScreenLayout();
+  const Control = isPortraitPhone ? IconButton : Button;
   return useRecognitionSupport() ? (
     <Control
       role="switch"

@@ -25,7 +25,6 @@ export function ScreensaverSection(): ReactNode {
             <PreviewOption
               key={value}
               label={label}
-              width="50%"
               isSelected={saverType === value}
               onPress={() => updateSettings({ saverType: value })}
             >

@@ -28,13 +28,13 @@ function LandscapeIllustration(): ReactNode {
 
 function ThemePreview(): ReactNode {
   const { gradient, colors, background, scheme } = useTheme();
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPhone } = useScreenLayout();
   const { hours, minutes } = getClockParts(useNow(), useLocale());
   const cardStyle = { backgroundColor: scheme === 'light' ? colors.card : colors.control };
   return (
     <LinearGradient colors={gradient} style={[styles.preview, { borderColor: colors.control }]}>
       {background === 'photo' ? <LandscapeIllustration /> : null}
-      <Text variant="numeral" size={isLandscape && !isPhone ? 40 : 30}>{`${hours}:${minutes}`}</Text>
+      <Text variant="numeral" size={isPhone ? 30 : 40}>{`${hours}:${minutes}`}</Text>
       <View style={styles.cards}>
         <View style={[styles.card, styles.wideCard, cardStyle]} />
         <View style={[styles.card, { backgroundColor: colors.accent }]} />
@@ -51,20 +51,13 @@ interface ThemePickerProps {
 
 export function ThemePicker({ selectedThemeId, onSelect }: ThemePickerProps): ReactNode {
   const { accentName } = useTheme();
-  const { isPortraitPhone } = useScreenLayout();
   return (
     <View role="radiogroup" aria-label="Theme" style={styles.picker}>
       {THEME_IDS.map((themeId) => {
         const isSelected = themeId === selectedThemeId;
         const { name } = THEME_DEFINITIONS[themeId];
         return (
-          <PreviewOption
-            key={themeId}
-            label={name}
-            width={isPortraitPhone ? '50%' : '33.33%'}
-            isSelected={isSelected}
-            onPress={() => onSelect(themeId)}
-          >
+          <PreviewOption key={themeId} label={name} isSelected={isSelected} onPress={() => onSelect(themeId)}>
             <ThemeProvider themeId={themeId} accentName={isSelected ? accentName : null} fontScale={1}>
               <ThemePreview />
             </ThemeProvider>

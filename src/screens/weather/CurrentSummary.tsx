@@ -15,6 +15,7 @@ import { formatHighAndLow } from '../../lib/weather/measurements';
 import { describeOutlook, describeSteadyOutlook } from '../../lib/weather/outlook';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
+import { ThemeScope } from '../../theme/ThemeProvider';
 
 export function CurrentSummary({
   forecast,
@@ -58,7 +59,9 @@ export function CurrentSummary({
         <Text variant="numeral" weight="extraLight" size={glyphSize}>
           {temperature}
         </Text>
-        {isPortraitPhone ? null : description}
+        {isPortraitPhone ? null : (
+          <ThemeScope maxFontScale={isPhone ? 1 : undefined}>{description}</ThemeScope>
+        )}
         <CurrentConditionImage forecast={forecast} size={glyphSize * 1.1} />
       </View>
       {isPortraitPhone ? description : null}

@@ -26,11 +26,9 @@ export function DigitalFace({
 
   const isStacked = height > width * 1.2;
   const dateSize = clampNumber(Math.min(8 + height * 0.075, width / FULL_DATE_WIDTH), 13, 40);
-  const smallLineCount = Number(hasDate) + Number(isStacked && period !== null);
-  const timeHeight = height - smallLineCount * dateSize * 1.3;
-  const timeSize = isStacked
-    ? Math.min(width / DIGIT_PAIR_WIDTH, timeHeight / (2 * LINE_HEIGHT))
-    : Math.min(width / (INLINE_TIME_WIDTH + (period ? PERIOD_WIDTH : 0)), timeHeight / LINE_HEIGHT);
+  const timeHeight = height - (hasDate ? dateSize * 1.3 : 0);
+  const timeWidth = (isStacked ? DIGIT_PAIR_WIDTH : INLINE_TIME_WIDTH) + (period ? PERIOD_WIDTH : 0);
+  const timeSize = Math.min(width / timeWidth, timeHeight / ((isStacked ? 2 : 1) * LINE_HEIGHT));
   const dateStyle =
     width >= Math.floor(dateSize * FULL_DATE_WIDTH) ? 'full' : width >= dateSize * 7 ? 'medium' : 'dayMonth';
 
@@ -40,15 +38,15 @@ export function DigitalFace({
         accessible
         role="timer"
         aria-label={formatTime(now, locale)}
-        style={isStacked ? null : styles.inlineTime}
+        style={[styles.time, { alignItems: isStacked ? 'flex-end' : 'baseline' }]}
       >
         <Text variant="numeral" size={timeSize} style={{ color: palette.primary }}>
           {isStacked ? `${hours.padStart(2, '0')}\n${minutes}` : `${hours}:${minutes}`}
         </Text>
         {period ? (
           <Text
-            style={{ color: palette.secondary }}
-            size={isStacked ? dateSize : Math.max(13, timeSize * 0.22)}
+            style={{ color: palette.secondary, marginBottom: isStacked ? timeSize * 0.13 : 0 }}
+            size={Math.max(13, timeSize * 0.22)}
           >
             {period}
           </Text>
@@ -65,5 +63,5 @@ export function DigitalFace({
 
 const styles = StyleSheet.create({
   clock: { justifyContent: 'center' },
-  inlineTime: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  time: { flexDirection: 'row', gap: 6 },
 });

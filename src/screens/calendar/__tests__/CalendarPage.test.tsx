@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
   setFaultMode,
+  TABLET,
   typeText,
 } from '../../../../test/interactions';
 import { switchProfile } from '../../../../test/profileInteractions';
@@ -81,7 +82,8 @@ describe('views', () => {
   });
 
   test('the week view counts events that have no room, and opens their day', async () => {
-    await renderCalendar(['Dentist', 'Optician', 'Vet'].map((title) => buildEvent({ id: title, title })));
+    const events = ['Dentist', 'Optician', 'Vet'].map((title) => buildEvent({ id: title, title }));
+    await renderCalendar(events, { windowSize: TABLET });
     await pressControl('tab', 'Week');
     expect(screen.queryByText('Vet')).not.toBeOnTheScreen();
 

@@ -94,7 +94,9 @@ describe('timers', () => {
     const names = await recordRenders(() => advanceTime(1000));
 
     // Component is Jest's mock of the native view inside Circle.
-    expect(new Set(names)).toEqual(new Set(['TimerDigits', 'Text', 'TimerArc', 'Circle', 'Component']));
+    expect(new Set(names)).toEqual(
+      new Set(['TimerDigits', 'Text', 'TimerArc', 'Arc', 'Circle', 'Component']),
+    );
     expect(names.filter((name) => name === 'TimerArc')).toHaveLength(10);
   });
 

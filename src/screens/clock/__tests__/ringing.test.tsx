@@ -85,7 +85,7 @@ test('items that ring together are all listed, and are missed after 15 minutes',
 test('a timer shows on the screensaver and wakes it', async () => {
   await renderApp({ records: { timers: [buildTimer('Eggs', 660)] } });
   await advanceTime(10 * MINUTE_MS);
-  expect(screen.getByLabelText('Wake the display')).toHaveTextContent(/Eggs1:00/);
+  expect(screen.getByLabelText('Wake the display')).toHaveTextContent(/Eggs·1:00/);
 
   await advanceTime(MINUTE_MS + 1000);
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ArcGauge } from '../../../components/ArcGauge';
+import { Arc, ArcGauge } from '../../../components/ArcGauge';
 import { Chip } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
@@ -43,13 +43,7 @@ function Countdown(): ReactNode {
   const shownSec = clampNumber(remainingSec, 0, COUNTDOWN_SEC);
   return (
     <View accessible role="timer" aria-label={`Closes in ${shownSec} seconds`}>
-      <ArcGauge
-        size={52}
-        strokeWidth={4}
-        color={WHITE}
-
-        filledRange={[0, shownSec / COUNTDOWN_SEC]}
-      >
+      <ArcGauge size={52} strokeWidth={4} arc={<Arc range={[0, shownSec / COUNTDOWN_SEC]} color={WHITE} />}>
         <Text size={17} weight="semibold" isTabular>
           {shownSec}
         </Text>

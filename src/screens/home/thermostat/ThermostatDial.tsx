@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ArcGauge } from '../../../components/ArcGauge';
+import { Arc, ArcGauge } from '../../../components/ArcGauge';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useLocale } from '../../../hooks/settings/useLocale';
@@ -67,10 +67,9 @@ export function ThermostatDial(props: ThermostatDialProps): ReactNode {
     <ArcGauge
       size={size}
       strokeWidth={size * 0.06}
-      color={colors.accent}
       startAngle={140}
       sweepAngle={260}
-      filledRange={getFilledRange(props)}
+      arc={<Arc range={getFilledRange(props)} color={colors.accent} />}
     >
       <View style={styles.readout}>
         <Text variant="label" size={captionSize} color={selectedField ? 'accent' : 'muted'}>
