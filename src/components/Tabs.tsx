@@ -2,9 +2,9 @@ import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react
 import { ScrollView, StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { Button, type ButtonProps } from './Button';
+import { useMeasuredSize } from '../hooks/ui/useMeasuredSize';
 import { SPACING } from '../theme/tokens';
 import { useScreenLayout } from '../theme/useScreenLayout';
-import { useMeasuredSize } from '../hooks/ui/useMeasuredSize';
 
 export interface Tab<Value> extends Pick<
   ButtonProps,

@@ -9,7 +9,7 @@ import { normalizeText } from '../../lib/text';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
 import { ColorBar } from './ColorMarks';
-import { formatShortTime } from '../../lib/time/format';
+import { describeEntryStart } from './describeEntryStart';
 
 interface EventSummaryProps {
   entry: DayEntry;
@@ -31,11 +31,7 @@ export function EventSummary({
   hasEndTime = true,
 }: EventSummaryProps): ReactNode {
   const locale = useLocale();
-  const { timing } = entry.event;
-  const timeText =
-    hasEndTime || timing.isAllDay || entry.dayCount > 1
-      ? describeEntryTime(entry, locale)
-      : formatShortTime(new Date(timing.start), locale);
+  const timeText = hasEndTime ? describeEntryTime(entry, locale) : describeEntryStart(entry, locale);
   return (
     <View style={styles.summary}>
       <ColorBar colors={getEntryColors(entry)} />

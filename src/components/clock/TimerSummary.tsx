@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { TimerDigits } from './TimerDigits';
 import type { Timer } from '../../lib/clock/timer';
-import { Text } from '../Text';
 import { useTheme } from '../../theme/ThemeProvider';
+import { Text } from '../Text';
 
 const MAX_LABEL_WIDTH = 165;
 

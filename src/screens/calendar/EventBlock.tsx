@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { EventButton } from './EventButton';
 import { ColorBar } from '../../components/calendar/ColorMarks';
+import { describeEntryStart } from '../../components/calendar/describeEntryStart';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { getEntryColors, type DayEntry } from '../../lib/calendar/dayEntries';
@@ -17,7 +18,7 @@ export const BLOCK_PADDING = SPACING.xs;
 interface EventBlockProps {
   entry: DayEntry;
   titleLineCount: number;
-  /** Uses the smallest text, for a narrow column. */
+  /** Uses the smallest text and omits the end time, for a narrow column. */
   isCompact: boolean;
   hasTime?: boolean;
   style?: ViewStyle;
@@ -40,13 +41,13 @@ export function EventBlock({
       style={[styles.block, { backgroundColor: applyOpacity(entryColors[0] ?? colors.accent, 0.2) }, style]}
     >
       <ColorBar colors={entryColors} />
-      <View style={[styles.text, { paddingHorizontal: isCompact ? 6 : 10 }]}>
+      <View style={[styles.text, isCompact ? null : styles.paddedText]}>
         <Text variant={isCompact ? 'caption' : 'detail'} weight="semibold" numberOfLines={titleLineCount}>
           {getDisplayTitle(entry.event)}
         </Text>
         {hasTime ? (
           <Text variant="caption" weight="regular" numberOfLines={1}>
-            {describeEntryTime(entry, locale)}
+            {isCompact ? describeEntryStart(entry, locale) : describeEntryTime(entry, locale)}
           </Text>
         ) : null}
       </View>
@@ -62,5 +63,6 @@ const styles = StyleSheet.create({
     borderRadius: SPACING.sm,
     overflow: 'hidden',
   },
-  text: { flexShrink: 1, paddingVertical: BLOCK_PADDING },
+  text: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: BLOCK_PADDING },
+  paddedText: { justifyContent: 'center', paddingHorizontal: 10 },
 });

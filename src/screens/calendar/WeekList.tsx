@@ -5,15 +5,17 @@ import { EventBlock } from './EventBlock';
 import { MoreEventsButton, type WeekProps } from './viewParts';
 import { WeekdayButton } from './WeekdayButton';
 import { Text } from '../../components/Text';
+import { useToday } from '../../hooks/time/useToday';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { useToday } from '../../hooks/time/useToday';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const MAX_BLOCK_COUNT = 7;
 
 /** A week as one row for each day, scrolled to today. */
 export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
   const { colors } = useTheme();
+  const { isPhone } = useScreenLayout();
   const today = useToday();
   const listRef = useRef<ScrollView>(null);
   const scrollToRow = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
@@ -41,7 +43,7 @@ export function WeekList({ schedule, onOpenDay }: WeekProps): ReactNode {
                   entry={entry}
                   titleLineCount={2}
                   isCompact={false}
-                  style={styles.block}
+                  style={isPhone ? styles.phoneBlock : styles.tabletBlock}
                 />
               ))}
               <MoreEventsButton count={entries.length - MAX_BLOCK_COUNT} onPress={() => onOpenDay(day)} />
@@ -57,6 +59,7 @@ const styles = StyleSheet.create({
   week: { flexGrow: 1 },
   day: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACING.sm, borderTopWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  block: { flexGrow: 1, maxWidth: 280, flexShrink: 1 },
+  tabletBlock: { width: '32.5%', minHeight: 76 },
+  phoneBlock: { flexGrow: 1, maxWidth: 280, flexShrink: 1 },
   blocks: { flex: 1, alignSelf: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

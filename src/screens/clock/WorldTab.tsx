@@ -16,8 +16,8 @@ import { StateCard } from '../../components/StateCard';
 import { useSaveCity, useSavedCities, useSavedCityEdits } from '../../hooks/cities/useSavedCities';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useScreenLayout } from '../../theme/useScreenLayout';
 import { CARD_PADDING } from '../../theme/tokens';
+import { useScreenLayout } from '../../theme/useScreenLayout';
 
 export function WorldTab(): ReactNode {
   const cities = useSavedCities();

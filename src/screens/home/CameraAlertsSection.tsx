@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
+import { CameraGrid } from './cameras/CameraGrid';
 import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { ActionRow } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
 import { StateMessage } from '../../components/StateCard';
 import { ToggleRow } from '../../components/ToggleRow';
+import { useAccessoryMap } from '../../hooks/home/useAccessories';
 import { useHomeSettings, useUpdateHomeSettings } from '../../hooks/home/useHomeSettings';
 import { useAccessStatus, useResolveAccess } from '../../hooks/permissions/usePermissions';
-import { View } from 'react-native';
-import { CameraGrid } from './cameras/CameraGrid';
-import { useAccessoryMap } from '../../hooks/home/useAccessories';
 import { useMeasuredSize } from '../../hooks/ui/useMeasuredSize';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 

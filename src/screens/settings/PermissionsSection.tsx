@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button, type ButtonProps } from '../../components/Button';
 import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
 import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
 import { useAccessStatus, useResolveAccess } from '../../hooks/permissions/usePermissions';
@@ -12,7 +13,6 @@ import {
   type AccessStatus,
   type PermissionName,
 } from '../../lib/permissions/access';
-import { IconButton } from '../../components/IconButton';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 const STATUS_TEXTS: Record<AccessStatus, { detail: string; action?: string }> = {

@@ -13,9 +13,9 @@ import { getCondition } from '../../lib/weather/conditions';
 import { selectDaysFrom } from '../../lib/weather/forecastSelectors';
 import { formatHighAndLow } from '../../lib/weather/measurements';
 import { describeOutlook, describeSteadyOutlook } from '../../lib/weather/outlook';
+import { ThemeScope } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
-import { ThemeScope } from '../../theme/ThemeProvider';
 
 export function CurrentSummary({
   forecast,
