@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 import { useServices } from '../services/useServices';
 import { applyOpacity, WHITE } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
-import { RADIUS, SPRING_CONFIG } from '../theme/tokens';
+import { RADIUS, SPRING_CONFIG, THUMB_SHADOW } from '../theme/tokens';
 
 const THUMB_TRAVEL = 20;
 
@@ -52,5 +52,11 @@ export function ToggleRow({ isOn, onChange, disabled, ...rowProps }: ToggleRowPr
 
 const styles = StyleSheet.create({
   track: { width: 52, padding: 3, borderRadius: RADIUS.pill },
-  thumb: { width: 26, height: 26, borderRadius: RADIUS.pill, backgroundColor: WHITE },
+  thumb: {
+    width: 26,
+    height: 26,
+    borderRadius: RADIUS.pill,
+    backgroundColor: WHITE,
+    boxShadow: THUMB_SHADOW,
+  },
 });
