@@ -1,5 +1,6 @@
 import { formatQuantity } from 'format-quantity';
 
+import { inflectNoun } from './inflectNoun';
 import { MEASURE_UNIT, METRIC_UNIT, NUMERAL, parseNumeral, RANGE_SEPARATOR } from './quantities';
 import type { Ingredient } from './recipe';
 
@@ -43,6 +44,13 @@ function scaleQuantity(amount: string, unit: string, scale: RecipeScale): string
   );
 }
 
+/** Turns "2 onion" into "2 onions". `text` starts with its count or range. */
+function inflectCountedNoun(text: string): string {
+  const quantity = getLeadingQuantity(text);
+  const count = Math.max(...(quantity.match(NUMERAL_PATTERN) ?? []).map(parseNumeral));
+  return quantity + inflectNoun(text.slice(quantity.length), count);
+}
+
 /** Returns null if `text` has no amount, or has a number whose meaning is ambiguous. */
 function scaleText(text: string, scale: RecipeScale): string | null {
   const [first, ...others] = [...text.matchAll(QUANTITY_PATTERN)].filter(([, , , sizeUnit]) => !sizeUnit);
@@ -55,11 +63,14 @@ function scaleText(text: string, scale: RecipeScale): string | null {
   const hasItemSize = PACKAGE_PATTERN.test(text) || (isCount && /^ ?[x×(]? ?\d/i.test(remainder));
   if (hasItemSize && others.length > 0 && (!isCount || AMBIGUOUS_SIZE_PATTERN.test(text))) return null;
 
-  return text.replace(
+  const scaledText = text.replace(
     QUANTITY_PATTERN,
     (quantity, amount: string, unit: string | undefined, sizeUnit: string | undefined, index: number) =>
       sizeUnit || (hasItemSize && index > first.index) ? quantity : scaleQuantity(amount, unit ?? '', scale),
   );
+  return isCount
+    ? text.slice(0, first.index) + inflectCountedNoun(scaledText.slice(first.index))
+    : scaledText;
 }
 
 export function scaleIngredients(ingredients: readonly Ingredient[], scale: RecipeScale): ScaledIngredient[] {
