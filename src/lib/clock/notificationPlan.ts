@@ -81,6 +81,15 @@ function groupByRegularTrigger(alarms: readonly StoredAlarm[], now: Date): Alarm
   return groupByTrigger(alarms, (alarm) => getRegularTriggers(alarm, alarms, now));
 }
 
+/** Merges the groups beyond `maxCount` into the last one that fits. */
+function limitGroups(groups: readonly AlarmGroup[], maxCount: number): AlarmGroup[] {
+  const excessAlarms = groups.slice(maxCount).flatMap(({ alarms }) => alarms);
+  return groups.slice(0, maxCount).map(({ trigger, alarms }, index) => ({
+    trigger,
+    alarms: index === maxCount - 1 ? [...alarms, ...excessAlarms] : alarms,
+  }));
+}
+
 /** Returns the message to show if the enabled `alarms` need more triggers than are reserved for them. */
 export function getAlarmCapacityError(alarms: readonly StoredAlarm[], now: Date): string | null {
   return groupByRegularTrigger(alarms, now).length > MAX_ALARM_TRIGGER_COUNT
@@ -112,21 +121,24 @@ function planTimerNotifications(timer: Timer): PlannedNotification[] {
 
 /**
  * Returns every notification that may be pending. That of a ringing item stays in the plan with a past trigger,
- * because the system may be about to deliver it. At the limit, the latest snoozes wait for earlier ones to end.
+ * because the system may be about to deliver it. At the limit, the latest snoozes share one notification.
  */
 export function planNotifications({ alarms, timers }: ClockRecords, now: Date): PlannedNotification[] {
   const getSnoozeEnd = ({ snoozedUntil }: StoredAlarm): number => new Date(snoozedUntil ?? 0).getTime();
   const alarmsBySnoozeEnd = [...alarms].sort((first, second) => getSnoozeEnd(first) - getSnoozeEnd(second));
-  const groups = [
-    ...groupByRegularTrigger(alarms, now),
-    ...groupByTrigger(alarmsBySnoozeEnd, getCurrentRingTriggers),
-  ];
-  const plan = [
+  const isPending = ({ trigger }: { trigger: NotificationTrigger }): boolean => !isPastTrigger(trigger, now);
+  const regularPlan = [
     ...timers.flatMap(planTimerNotifications),
-    ...groups.map((group) => planAlarmNotification(group, now)),
+    ...groupByRegularTrigger(alarms, now).map((group) => planAlarmNotification(group, now)),
   ];
+  const ringGroups = groupByTrigger(alarmsBySnoozeEnd, getCurrentRingTriggers);
+  const groups = [
+    ...limitGroups(ringGroups.filter(isPending), MAX_PENDING_COUNT - regularPlan.filter(isPending).length),
+    ...ringGroups.filter((group) => !isPending(group)),
+  ];
+  const plan = [...regularPlan, ...groups.map((group) => planAlarmNotification(group, now))];
   return [
-    ...plan.filter(({ trigger }) => !isPastTrigger(trigger, now)).slice(0, MAX_PENDING_COUNT),
-    ...plan.filter(({ trigger }) => isPastTrigger(trigger, now)),
+    ...plan.filter(isPending).slice(0, MAX_PENDING_COUNT),
+    ...plan.filter((notification) => !isPending(notification)),
   ];
 }

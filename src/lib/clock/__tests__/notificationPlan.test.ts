@@ -70,11 +70,13 @@ test('a timer is scheduled even beside 13 weekday alarms', () => {
   expect(plan[0].title).toBe('Eggs');
 });
 
-test('at the limit only the latest snoozes wait', () => {
+test('at the limit the latest snoozes share the last notification', () => {
   const alarms = buildWeekdayAlarms(10).map((alarm, index) => ({
     ...alarm,
+    label: `Snooze ${9 - index}`,
     snoozedUntil: `2027-04-09T06:50:0${9 - index}.000Z`,
   }));
   const plan = planNotifications({ alarms, timers: buildTimers(10) }, now);
   expect(plan.slice(60).map(({ trigger }) => new Date(trigger.timestamp).getSeconds())).toEqual([0, 1, 2, 3]);
+  expect(plan[63].title).toMatch(/^Snooze 3, Snooze 4, .*Snooze 9$/);
 });
