@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildLayout } from './builders/layout';
 import { buildNote } from './builders/notes';
-import { advanceTime, pressButton, setFaultMode, typeText } from './interactions';
+import { advanceTime, openPage, pressButton, setFaultMode, typeText } from './interactions';
 import { readStoredRecords, relaunchApp, renderApp } from './renderApp';
 
 const records = { widgets: buildLayout(['clock', 0, 0, 4, 3], ['notes', 4, 0, 8, 4]), notes: [buildNote()] };
@@ -31,6 +31,24 @@ describe.each([
     await renderWithStoredValue('sconce.notes', storedText);
 
     expect(screen.getByText(/Some saved items couldn’t be opened/)).toBeOnTheScreen();
+  });
+
+  test('is not reported again once acknowledged', async () => {
+    const services = await renderWithStoredValue('sconce.notes', storedText);
+    await pressButton('OK');
+
+    await relaunchApp(services);
+
+    expect(screen.queryByText(/Some saved items/)).not.toBeOnTheScreen();
+  });
+
+  test('is replaced without a notice if it is a cache', async () => {
+    const services = await renderWithStoredValue('sconce.weatherCache', storedText);
+    expect(screen.queryByText(/Some saved items/)).not.toBeOnTheScreen();
+
+    await openPage('Weather');
+
+    expect(await readStoredRecords(services, 'weatherCache')).toMatchObject([{ locationKey: 'current' }]);
   });
 
   test('is not overwritten by a change', async () => {

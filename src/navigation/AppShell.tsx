@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppEffects } from './AppEffects';
 import { OverlayHost } from './OverlayHost';
 import { RootNavigator } from './RootNavigator';
+import { TimeZoneScope } from './TimeZoneScope';
 import { SheetHost } from '../components/SheetHost';
 import { ToastHost } from '../components/ToastHost';
 import { useActiveProfile } from '../hooks/profiles/useActiveProfile';
@@ -66,7 +67,9 @@ export function AppShell(): ReactNode {
                 <RootNavigator />
               </SheetHost>
               <ToastHost>
-                <MissedNotice />
+                <TimeZoneScope>
+                  <MissedNotice />
+                </TimeZoneScope>
               </ToastHost>
               <PrivacyCover />
             </OverlayHost>

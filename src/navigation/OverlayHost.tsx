@@ -1,6 +1,8 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AppFallback, CameraFallback, RingingFallback, ScreensaverFallback } from './overlayFallbacks';
+import { TimeZoneScope } from './TimeZoneScope';
 import { RetryBoundary } from '../components/RetryBoundary';
 import { useIsRinging } from '../hooks/clock/useClockAlerts';
 import { useIsCameraAlertOpen } from '../hooks/home/useCameraAlert';
@@ -12,10 +14,15 @@ import { CameraOverlay } from '../screens/home/cameras/CameraOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
 
-/** A layer that throws renders nothing until its retry, so it cannot take the others down. */
-function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
+interface LayerProps extends PropsWithChildren {
+  isCovered: boolean;
+  Fallback: ComponentType<{ onRetry: () => void }>;
+}
+
+/** A layer that throws still covers the others, so `Fallback` offers the way out of it until its retry. */
+function Layer({ isCovered, Fallback, children }: LayerProps): ReactNode {
   return (
-    <RetryBoundary renderFallback={() => null}>
+    <RetryBoundary renderFallback={(onRetry) => <Fallback onRetry={onRetry} />}>
       <View aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
         <VisibilityScope isVisible={!isCovered}>{children}</VisibilityScope>
       </View>
@@ -38,21 +45,25 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 
   return (
     <>
-      <Layer isCovered={screensaverPhase === 'open' || isRinging || isCameraOpen}>{children}</Layer>
+      <Layer isCovered={screensaverPhase === 'open' || isRinging || isCameraOpen} Fallback={AppFallback}>
+        {children}
+      </Layer>
       {hasOverlay ? (
         <OverlayWindow>
           {isScreensaverOpen ? (
-            <Layer isCovered={isRinging || isCameraOpen}>
-              <Screensaver />
+            <Layer isCovered={isRinging || isCameraOpen} Fallback={ScreensaverFallback}>
+              <TimeZoneScope>
+                <Screensaver />
+              </TimeZoneScope>
             </Layer>
           ) : null}
           {isRinging ? (
-            <Layer isCovered={isCameraOpen}>
+            <Layer isCovered={isCameraOpen} Fallback={RingingFallback}>
               <RingingOverlay />
             </Layer>
           ) : null}
           {isCameraOpen ? (
-            <Layer isCovered={false}>
+            <Layer isCovered={false} Fallback={CameraFallback}>
               <CameraOverlay>{isRinging ? <StopRingingButton /> : null}</CameraOverlay>
             </Layer>
           ) : null}

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 
+import { TimeZoneScope } from './TimeZoneScope';
 import { RenderErrorCard, RetryBoundary } from '../components/RetryBoundary';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { VisibilityScope } from '../hooks/ui/visibility';
@@ -18,7 +19,9 @@ export function ScreenBoundary({ children }: PropsWithChildren): ReactNode {
 
   return (
     <VisibilityScope isVisible={isFocused}>
-      <RetryBoundary renderFallback={renderFallback}>{children}</RetryBoundary>
+      <TimeZoneScope>
+        <RetryBoundary renderFallback={renderFallback}>{children}</RetryBoundary>
+      </TimeZoneScope>
     </VisibilityScope>
   );
 }

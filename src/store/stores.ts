@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { calendarPreferencesSchema } from '../lib/calendar/event';
 import { savedCitySchema } from '../lib/cities/city';
@@ -26,12 +26,21 @@ export function defineStore<Item>(
   name: string,
   schema: z.ZodType<Item>,
   getId: (record: Item) => string,
+  options?: Pick<StoreDefinition<Item>, 'isDisposable' | 'migrations'>,
 ): StoreDefinition<Item> {
-  return { key: `sconce.${name}`, schema, getId };
+  return { key: `sconce.${name}`, schema, getId, ...options };
 }
+
+const DISPOSABLE = { isDisposable: true };
 
 /** Every persisted store. A record with a `profileId` belongs to that profile; any other, to the device. */
 export const STORE_DEFINITIONS = {
+  acknowledgedFaults: defineStore(
+    'acknowledgedFaults',
+    z.object({ storeName: z.string() }),
+    ({ storeName }) => storeName,
+    DISPOSABLE,
+  ),
   calendarPreferences: defineStore(
     'calendarPreferences',
     calendarPreferencesSchema,
@@ -43,7 +52,12 @@ export const STORE_DEFINITIONS = {
   favouriteRecipes: defineStore('favouriteRecipes', favouriteRecipeSchema, getProfileRecipeKey),
   formDrafts: defineStore('formDrafts', formDraftSchema, ({ id }) => id),
   homeSettings: defineStore('homeSettings', homeSettingsSchema, ({ id }) => id),
-  lastActiveProfile: defineStore('lastActiveProfile', lastActiveProfileSchema, ({ profileId }) => profileId),
+  lastActiveProfile: defineStore(
+    'lastActiveProfile',
+    lastActiveProfileSchema,
+    ({ profileId }) => profileId,
+    DISPOSABLE,
+  ),
   notes: defineStore('notes', noteSchema, ({ id }) => id),
   profiles: defineStore('profiles', profileSchema, ({ id }) => id),
   recipeCache: defineStore('recipeCache', recipeSchema, ({ id }) => id),
@@ -51,8 +65,8 @@ export const STORE_DEFINITIONS = {
   screenSettings: defineStore('screenSettings', screenSettingsSchema, ({ profileId }) => profileId),
   stopwatch: defineStore('stopwatch', stopwatchSchema, () => 'stopwatch'),
   timers: defineStore('timers', timerSchema, ({ id }) => id),
-  userBrightness: defineStore('userBrightness', userBrightnessSchema, () => 'userBrightness'),
-  weatherCache: defineStore('weatherCache', weatherCacheSchema, ({ locationKey }) => locationKey),
+  userBrightness: defineStore('userBrightness', userBrightnessSchema, () => 'userBrightness', DISPOSABLE),
+  weatherCache: defineStore('weatherCache', weatherCacheSchema, ({ locationKey }) => locationKey, DISPOSABLE),
   widgets: defineStore('widgets', widgetPlacementSchema, ({ id }) => id),
 };
 

@@ -5,5 +5,5 @@ import { usePolledQuery, type PolledResult } from '../system/usePolledQuery';
 
 export function useBirthdays(): PolledResult<ContactBirthday[]> {
   const { birthdays } = useServices();
-  return usePolledQuery('contacts', ['birthdays'], birthdays.listBirthdays, HOUR_MS);
+  return usePolledQuery('contacts', ['birthdays'], birthdays.listBirthdays, { intervalMs: HOUR_MS });
 }

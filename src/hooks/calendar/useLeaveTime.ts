@@ -91,7 +91,8 @@ export function useLeaveTime(mode: TravelMode): LeaveTimeState {
       entry,
       mode,
       time: getDepartureTime(arrivalTime, durationSec),
-      isApproximate: travelTime.isApproximate,
+      // After a failed refresh, `durationSec` no longer reflects the traffic.
+      isApproximate: travelTime.isApproximate || isError,
     },
   };
 }

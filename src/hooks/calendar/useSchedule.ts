@@ -3,10 +3,11 @@ import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/r
 import { useHiddenCollectionIds } from './useHiddenCollections';
 import { buildSchedule, type DaySchedule } from '../../lib/calendar/dayEntries';
 import type { Collection } from '../../lib/calendar/event';
-import { createDayRange, type DayRange } from '../../lib/time/calendarDate';
+import { createDayRange, getCalendarDate, type DayRange } from '../../lib/time/calendarDate';
 import type { CalendarSource } from '../../services/calendar';
 import { useServices } from '../../services/useServices';
 import { combineResults, usePolledQuery, type PolledResult } from '../system/usePolledQuery';
+import { useTimeSelector } from '../time/useNow';
 import { useToday } from '../time/useToday';
 
 const QUERY_KEY_ROOT = 'calendar';
@@ -20,9 +21,15 @@ export function useCalendars(): PolledResult<Collection[]> {
 export function useSchedule({ firstDay, lastDay }: DayRange): PolledResult<DaySchedule[]> {
   const { calendar } = useServices();
   const hiddenIds = useHiddenCollectionIds();
+  const isRetained = useTimeSelector(
+    (now) => firstDay <= getCalendarDate(now) && getCalendarDate(now) <= lastDay,
+  );
   const calendarsResult = useCalendars();
-  const eventsResult = usePolledQuery('calendar', [QUERY_KEY_ROOT, 'events', firstDay, lastDay], () =>
-    calendar.listEvents({ firstDay, lastDay }),
+  const eventsResult = usePolledQuery(
+    'calendar',
+    [QUERY_KEY_ROOT, 'events', firstDay, lastDay],
+    () => calendar.listEvents({ firstDay, lastDay }),
+    { isRetained },
   );
   return combineResults(eventsResult, calendarsResult, (events, calendars) =>
     buildSchedule(

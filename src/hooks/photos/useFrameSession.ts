@@ -1,22 +1,19 @@
 import { useLayoutEffect } from 'react';
 
-import { useAppState } from '../../store/appState';
-import { lockActiveProfile } from '../../store/profileActions';
+import { useSession } from '../../store/appState';
+import { useLockDeferral } from '../profiles/useLockDeferral';
 
-/** Replaces the screensaver while the caller is mounted. If the idle time passes, unmounting locks the profile. */
+/** Replaces the screensaver while the caller is mounted. */
 export function useFrameSession(): void {
-  const appState = useAppState();
+  const { idleMonitor, photos } = useSession();
+  useLockDeferral();
 
-  // A layout effect locks the profile before its pages are painted.
   useLayoutEffect(() => {
-    const { idleMonitor, photos } = appState.session;
     const releaseInhibitor = idleMonitor.inhibitScreensaver();
-    const initialTimeoutCount = idleMonitor.getTimeoutCount();
     photos.isFrameOpen.setState(true);
     return () => {
       photos.isFrameOpen.setState(false);
       releaseInhibitor();
-      if (idleMonitor.getTimeoutCount() > initialTimeoutCount) lockActiveProfile(appState);
     };
-  }, [appState]);
+  }, [idleMonitor, photos]);
 }

@@ -1,16 +1,53 @@
 import { useEffect } from 'react';
 
-import { MINUTE_MS } from '../../lib/time/durations';
-import { useServices } from '../../services/useServices';
-import { useAppState } from '../../store/appState';
+import { useActiveProfile } from './useActiveProfile';
+import { MINUTE_MS, SECOND_MS } from '../../lib/time/durations';
+import { useAppState, type AppState } from '../../store/appState';
 import { lockActiveProfile } from '../../store/profileActions';
 import { useScreenSettings } from '../settings/useScreenSettings';
+import { useAppExit } from '../system/useAppExit';
 
-/** Locks a profile with a PIN when its screensaver ends, and when the app goes to the background. */
+/** Lets the profile's own screensaver open first. */
+const SCREENSAVER_LEAD_MS = SECOND_MS;
+
+/** An alarm or a camera keeps the screensaver closed, so this timeout counts from the last touch instead. */
+function startLockTimeout(appState: AppState, timeoutMs: number): () => void {
+  const { idleMonitor, lockDeferralCount } = appState.session;
+  let isLockDue = false;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function lockIfDue(): void {
+    const isDeferred = lockDeferralCount.getState() > 0 || idleMonitor.phase.getState() === 'open';
+    if (isLockDue && !isDeferred) lockActiveProfile(appState);
+  }
+
+  function restartTimeout(): void {
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(() => {
+      isLockDue = true;
+      lockIfDue();
+    }, timeoutMs + SCREENSAVER_LEAD_MS);
+  }
+
+  const subscriptions = [
+    idleMonitor.subscribeToActivity(restartTimeout),
+    lockDeferralCount.subscribe(lockIfDue),
+  ];
+  restartTimeout();
+
+  return () => {
+    clearTimeout(timeoutId);
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+  };
+}
+
+/** Locks a profile with a PIN after the idle time, and when the user leaves the app. */
 export function useProfileAutoLock(): void {
-  const { lifecycle } = useServices();
   const appState = useAppState();
+  const { id: profileId, hasPin } = useActiveProfile();
   const { idleMin } = useScreenSettings();
+
+  useAppExit(() => lockActiveProfile(appState));
 
   useEffect(
     () =>
@@ -20,14 +57,8 @@ export function useProfileAutoLock(): void {
     [appState],
   );
 
-  useEffect(() => {
-    let deactivatedAt: number | null = null;
-    return lifecycle.subscribe((state) => {
-      // System UI that the app opened is exempt, but only for the idle time.
-      const isOverdue = deactivatedAt !== null && Math.abs(Date.now() - deactivatedAt) >= idleMin * MINUTE_MS;
-      const hasLeftApp = state === 'background' && !appState.session.systemUi.isSystemUiOpen();
-      if (isOverdue || hasLeftApp) lockActiveProfile(appState);
-      deactivatedAt = state === 'active' ? null : (deactivatedAt ?? Date.now());
-    });
-  }, [appState, idleMin, lifecycle]);
+  useEffect(
+    () => (hasPin ? startLockTimeout(appState, idleMin * MINUTE_MS) : undefined),
+    [appState, hasPin, idleMin, profileId],
+  );
 }

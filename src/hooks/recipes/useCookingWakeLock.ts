@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { HOUR_MS } from '../../lib/time/durations';
 import { useSession } from '../../store/appState';
+import { useLockDeferral } from '../profiles/useLockDeferral';
 import { useWakeLock } from '../system/useWakeLock';
 
 const COOKING_IDLE_TIMEOUT_MS = 2 * HOUR_MS;
@@ -14,6 +15,7 @@ export function useCookingWakeLock(stepIndex: number): () => void {
   const { idleMonitor } = useSession();
   const [activityCount, setActivityCount] = useState(0);
   useWakeLock('cooking');
+  useLockDeferral();
 
   useEffect(() => {
     const releaseInhibitor = idleMonitor.inhibitScreensaver();

@@ -15,12 +15,18 @@ export interface PolledResult<Data> {
   retryRequest: () => void;
 }
 
+interface PollOptions {
+  intervalMs?: number;
+  /** Whether the data outlasts a night under the screensaver, so that waking shows no skeleton. */
+  isRetained?: boolean;
+}
+
 /** Reads a device service that has no change event: every 5 min while visible, and on return to the foreground. */
 export function usePolledQuery<Data>(
   permission: PermissionName,
   queryKey: QueryKey,
   readData: () => Promise<Data>,
-  intervalMs = POLL_INTERVAL_MS,
+  { intervalMs = POLL_INTERVAL_MS, isRetained = true }: PollOptions = {},
 ): PolledResult<Data> {
   const isAllowed = hasAccess(useAccessStatus(permission));
   const { data, isError, refetch } = useQuery({
@@ -30,8 +36,7 @@ export function usePolledQuery<Data>(
     subscribed: useIsVisible(),
     // Becoming visible restarts the interval, so it must also read data that is older than a moment.
     staleTime: intervalMs === POLL_INTERVAL_MS ? SECOND_MS : intervalMs,
-    // Outlasts a night under the screensaver, so that waking shows no skeleton.
-    gcTime: DAY_MS,
+    gcTime: isRetained ? DAY_MS : intervalMs,
     refetchInterval: intervalMs,
     refetchOnWindowFocus: 'always',
   });

@@ -12,7 +12,8 @@ export interface FormDraft<Fields> {
 }
 
 /**
- * Form state that is kept under `formKey` until `clearDraft`, also across a relaunch. It belongs to
+ * Form state that is kept under `formKey` until `clearDraft` or expiry, also across a relaunch. Only changed
+ * fields are kept, so a restored draft does not revert what another device changed in the others. It belongs to
  * `ownerProfileId`, which defaults to the active profile.
  */
 export function useFormDraft<Fields extends object>(
@@ -26,15 +27,15 @@ export function useFormDraft<Fields extends object>(
   const profileId = ownerProfileId ?? activeProfileId;
   const id = `${profileId}/${formKey}`;
   const [fields, setFields] = useState(
-    () => schema.safeParse(formDrafts.findRecord(id)?.value).data ?? initialFields,
+    () => schema.safeParse({ ...initialFields, ...formDrafts.findRecord(id)?.changes }).data ?? initialFields,
   );
 
   return {
     fields,
     updateFields: (patch) => {
-      const value = { ...fields, ...patch };
-      setFields(value);
-      formDrafts.putRecord({ id, profileId, value });
+      const changes = { ...formDrafts.findRecord(id)?.changes, ...patch };
+      setFields((currentFields) => ({ ...currentFields, ...patch }));
+      formDrafts.putRecord({ id, profileId, changes, updatedAt: new Date().toISOString() });
     },
     clearDraft: () => formDrafts.removeRecord(id),
   };

@@ -73,7 +73,7 @@ export function useForecast(city: City | null): ForecastState {
   if (forecast && freshness !== 'expired') {
     return { status: 'ready', forecast, isStale: freshness === 'stale' || isError || !isOnline };
   }
-  const isLoading = isOnline && (isFetching || !isError);
+  const isLoading = isOnline && (isFetching || !locationStatus || !(forecast || isError));
   return isLoading
     ? { status: 'loading' }
     : { status: 'unavailable', retryRequest: () => void refetch({ cancelRefetch: false }) };

@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { createEmitter, type Unsubscribe } from '../../services/subscription';
+
 /** How long the screensaver keeps absorbing touches after the one that woke it. */
 export const WAKE_GUARD_MS = 500;
 
@@ -14,7 +16,9 @@ export interface IdleMonitor {
   getTimeoutCount: () => number;
   /** Null stops monitoring. */
   setIdleTimeout: (timeoutMs: number | null) => void;
+  /** Reports a touch or a keystroke. */
   recordActivity: () => void;
+  subscribeToActivity: (listener: () => void) => Unsubscribe;
   /** Closes the screensaver, and restarts the idle period. */
   wakeScreen: () => void;
   /** Keeps the screensaver closed until the returned function is called. */
@@ -25,6 +29,7 @@ export function createIdleMonitor(): IdleMonitor {
   const phase = createStore<ScreensaverPhase>(() => 'closed');
   const isIdle = createStore<boolean>(() => false);
   const inhibitors = new Set<symbol>();
+  const activity = createEmitter();
   let timeoutCount = 0;
   let idleTimeoutMs: number | null = null;
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
@@ -59,7 +64,11 @@ export function createIdleMonitor(): IdleMonitor {
     isIdle,
     getTimeoutCount: () => timeoutCount,
     wakeScreen,
-    recordActivity: restartIdlePeriod,
+    recordActivity: () => {
+      restartIdlePeriod();
+      activity.emitEvent();
+    },
+    subscribeToActivity: activity.subscribe,
     setIdleTimeout: (timeoutMs) => {
       idleTimeoutMs = timeoutMs;
       restartIdlePeriod();

@@ -35,6 +35,8 @@ export interface Session {
   home: HomeSession;
   idleMonitor: IdleMonitor;
   locale: StoreApi<Locale>;
+  /** The number of mounted `useLockDeferral` callers. */
+  lockDeferralCount: StoreApi<number>;
   recipeSearch: StoreApi<ProfileRecipeSearch | null>;
   photos: PhotoSession;
   selectedClockTabId: StoreApi<ClockTabId>;
@@ -60,6 +62,7 @@ export function createSession(services: Services, stores: Stores): Session {
     home: createHomeSession(services.home),
     idleMonitor: createIdleMonitor(),
     locale: createStore(services.locale.getLocale),
+    lockDeferralCount: createStore(() => 0),
     recipeSearch: createStore<ProfileRecipeSearch | null>(() => null),
     photos: createPhotoSession(services.photos),
     selectedClockTabId: createStore<ClockTabId>(() => 'faces'),

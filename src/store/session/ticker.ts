@@ -14,8 +14,10 @@ export interface Ticker {
 
 export function createTicker(): Ticker {
   const emitters = { minute: createEmitter(), second: createEmitter() };
-  const getMinuteIndex = (): number => Math.floor(Date.now() / MINUTE_MS);
-  let lastMinuteIndex = getMinuteIndex();
+  // The offset makes a change of time zone count as a new minute.
+  const getMinuteKey = (): string =>
+    `${Math.floor(Date.now() / MINUTE_MS)} ${new Date().getTimezoneOffset()}`;
+  let lastMinuteKey = getMinuteKey();
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function getIntervalMs(): number | null {
@@ -27,13 +29,13 @@ export function createTicker(): Ticker {
     clearTimeout(timeoutId);
     const intervalMs = getIntervalMs();
     if (intervalMs === null) return;
-    const isOverdue = getMinuteIndex() !== lastMinuteIndex;
+    const isOverdue = getMinuteKey() !== lastMinuteKey;
     timeoutId = setTimeout(emitTick, isOverdue ? 0 : intervalMs - (Date.now() % intervalMs));
   }
 
   function emitTick(): void {
-    const hasMinuteChanged = getMinuteIndex() !== lastMinuteIndex;
-    lastMinuteIndex = getMinuteIndex();
+    const hasMinuteChanged = getMinuteKey() !== lastMinuteKey;
+    lastMinuteKey = getMinuteKey();
     scheduleTick();
     emitters.second.emitEvent();
     if (hasMinuteChanged) emitters.minute.emitEvent();
