@@ -39,7 +39,11 @@ test('a pinch zooms about the fingers and pauses the slideshow', async ({ page }
   expect(scale).toBeGreaterThan(2);
   expect(Math.abs((FOCAL_POINT.x - x) / scale - FOCAL_POINT.x)).toBeLessThan(8);
   expect(Math.abs((FOCAL_POINT.y - y) / scale - FOCAL_POINT.y)).toBeLessThan(8);
-  await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible();
+  // The controls may have timed out during the pinch, so this toggles them until they show.
+  await expect(async () => {
+    await page.touchscreen.tap(FOCAL_POINT.x, FOCAL_POINT.y);
+    await expect(page.getByRole('button', { name: 'Play', exact: true })).toBeVisible({ timeout: 3000 });
+  }).toPass();
 });
 
 test('a drag pans a zoomed photo as far as its edge', async ({ page }) => {
