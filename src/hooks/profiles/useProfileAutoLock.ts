@@ -22,11 +22,12 @@ function startLockTimeout(appState: AppState, timeoutMs: number): () => void {
   }
 
   function restartTimeout(): void {
+    if (isLockDue) return;
     clearTimeout(timeoutId);
     timeoutId = setTimeout(() => {
       isLockDue = true;
-      lockIfDue();
-    }, timeoutMs + SCREENSAVER_LEAD_MS);
+      timeoutId = setTimeout(lockIfDue, SCREENSAVER_LEAD_MS);
+    }, timeoutMs);
   }
 
   const subscriptions = [
