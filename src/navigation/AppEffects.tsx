@@ -1,3 +1,4 @@
+import { useCommandRequests } from '../components/commands/useCommandRequests';
 import { useClockScheduling } from '../hooks/clock/useClockScheduling';
 import { useHomeEffects } from '../hooks/home/useHomeEffects';
 import { useChildLockReset } from '../hooks/pin/useChildLockReset';
@@ -21,5 +22,6 @@ export function AppEffects(): null {
   useDraftExpiry();
   useClockScheduling();
   useHomeEffects();
+  useCommandRequests();
   return null;
 }
