@@ -3,7 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildEvent, buildTiming } from './builders/calendar';
 import { buildAlarm, buildTimer } from './builders/clock';
 import { buildLayout } from './builders/layout';
+import { buildScreenSettings } from './builders/settings';
 import { listPendingTriggers, queryRingingOverlay } from './clockInteractions';
+import { openLink } from './commandInteractions';
 import { ringDoorbell } from './homeInteractions';
 import { advanceTime, pressButton, setLifecycleState, setOnline } from './interactions';
 import { renderShakshuka } from './recipeInteractions';
@@ -144,4 +146,14 @@ test('weather that expires because the clock was set back offers a retry, not a 
   await changeWhileAway(services, () => jest.setSystemTime(Date.now() - 7 * HOUR_MS));
 
   expect(screen.getByTestId('widget-weather')).toHaveTextContent(/Weather unavailable/);
+});
+
+test('a command confirms an alarm in the profile’s time format, not the device’s', async () => {
+  const services = await renderApp({
+    records: { screenSettings: [buildScreenSettings({ uses24HourClock: false })] },
+  });
+
+  await openLink(services, 'sconce://alarm?time=18:30');
+
+  expect(screen.getByText(/^Alarm set for 6:30 PM/)).toBeOnTheScreen();
 });

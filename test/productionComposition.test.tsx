@@ -1,3 +1,5 @@
+import './expoModuleMocks';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
 
@@ -10,31 +12,6 @@ import { serializeRecords } from '../dev/fakes/storage';
 import { BUILD_SETTINGS } from '../src/device/buildSettings';
 import { createDeviceServices } from '../src/device/createDeviceServices';
 import { createSharedProfile } from '../src/lib/profiles/profile';
-
-// These packages extend native classes when they load, and Today does not call them.
-jest.mock('expo-audio', () => ({}));
-jest.mock('expo-contacts', () => ({}));
-jest.mock('expo-media-library', () => ({}));
-
-jest.mock('expo-location', () => ({
-  Accuracy: { Low: 2 },
-  getForegroundPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
-  getLastKnownPositionAsync: async () => ({ coords: { latitude: 51.45523, longitude: -2.59665 } }),
-}));
-jest.mock('expo-localization', () => ({
-  getLocales: () => [{ languageTag: 'en-GB', temperatureUnit: 'celsius' }],
-  getCalendars: () => [{ uses24hourClock: true }],
-}));
-jest.mock('expo-notifications', () => ({
-  setNotificationHandler: () => {},
-  getPermissionsAsync: async () => ({ status: 'granted', granted: true, canAskAgain: true }),
-  getAllScheduledNotificationsAsync: async () => [],
-  dismissAllNotificationsAsync: async () => {},
-}));
-jest.mock('expo-network', () => ({
-  getNetworkStateAsync: async () => ({ isConnected: true, isInternetReachable: true }),
-  addNetworkStateListener: () => ({ remove: () => {} }),
-}));
 
 test('the production services show the temperature from a loopback server on Today', async () => {
   const body = buildForecastResponse({ current: { temperature_2m: 37.2, weather_code: 0, is_day: 1 } });

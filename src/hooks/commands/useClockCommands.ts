@@ -4,10 +4,10 @@ import { CommandError, type CommandOfType } from '../../lib/commands/command';
 import { getCalendarDate } from '../../lib/time/calendarDate';
 import { formatTime } from '../../lib/time/format';
 import { parseTimeOfDay } from '../../lib/time/timeOfDay';
-import { useSession } from '../../store/appState';
 import type { SaveResult } from '../../store/clock/clockActions';
 import { DEFAULT_ALARM_FIELDS, useSaveAlarm } from '../clock/useAlarms';
 import { useStartTimer } from '../clock/useTimers';
+import { useLocale } from '../settings/useLocale';
 import { useShowToast } from '../ui/useShowToast';
 
 interface ClockCommands {
@@ -16,7 +16,7 @@ interface ClockCommands {
 }
 
 export function useClockCommands(): ClockCommands {
-  const session = useSession();
+  const locale = useLocale();
   const startTimer = useStartTimer();
   const saveAlarm = useSaveAlarm();
   const showToast = useShowToast();
@@ -34,7 +34,6 @@ export function useClockCommands(): ClockCommands {
       ),
     setAlarm: ({ time, repeatDays, label = '', date }) => {
       const now = new Date();
-      const locale = session.locale.getState();
       const fields = { ...DEFAULT_ALARM_FIELDS, time, repeatDays, label };
       const ringTime = getNextOccurrence(fields, now);
       if (!ringTime || (date && date !== getCalendarDate(ringTime)))

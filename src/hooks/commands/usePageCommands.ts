@@ -23,7 +23,7 @@ export function usePageCommands(): PageCommands {
     const profile = stores.profiles.findRecord(session.activeProfileId.getState()) ?? UNSAVED_SHARED_PROFILE;
     if (!getEnabledPageIds(profile).includes(pageId))
       throw new CommandError(`${capitalizeText(pageId)} is turned off. Turn it on in Settings, under Pages.`);
-    // The layout editor stores no draft, so closing it would discard the user's changes.
+    // A link can arrive in the middle of a drag, so it does not close the layout editor.
     if (navigation.getState()?.routes.some(({ name }) => name === 'LayoutEditor'))
       throw new CommandError('Finish editing Today first.');
     if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
