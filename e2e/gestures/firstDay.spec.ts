@@ -4,6 +4,15 @@ import { dragTouch } from '../support/touch';
 
 const PERMISSION_STEP_COUNT = 7;
 
+/** Expo's web players discard the promise of `play()`, which rejects if playback stops before it has begun. */
+function ignoreInterruptedPlayback(page) {
+  return page.addInitScript(() =>
+    globalThis.addEventListener('unhandledrejection', (event) => {
+      if (event.reason?.message?.startsWith('The play() request was interrupted')) event.preventDefault();
+    }),
+  );
+}
+
 async function tapButtons(page, ...names) {
   for (const name of names) await page.getByRole('button', { name, exact: true }).first().tap();
 }
@@ -67,6 +76,7 @@ for (const sizeName of ['tablet', 'phone']) {
   }) => {
     test.slow();
     await page.setViewportSize(VIEWPORTS[sizeName]);
+    await ignoreInterruptedPlayback(page);
     await openApp(page, { scenario: 'first-launch' });
 
     await setUpToday(page);
