@@ -21,6 +21,11 @@ function tapTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).tap();
 }
 
+async function tapPageDot(page, title) {
+  await tapTab(page, `${title} page`);
+  await expect(page.getByTestId(`page-${title.toLowerCase()}`)).toBeInViewport({ ratio: 1 });
+}
+
 function swipeLeft(page, y) {
   const { width } = page.viewportSize();
   return dragTouch(page, { x: width * 0.62, y }, { x: 4, y });
@@ -40,18 +45,18 @@ async function setUpToday(page) {
 async function planDay(page) {
   await swipeLeft(page, 300);
   await expect(page.getByRole('tab', { name: 'Home page', selected: true })).toBeVisible();
-  await tapTab(page, 'Calendar page');
+  await tapPageDot(page, 'Calendar');
   await tapButtons(page, 'Add event');
   await page.getByRole('textbox', { name: 'Title' }).fill('Haircut');
   await tapButtons(page, 'Save');
   await expect(page.getByTestId('page-calendar').getByText('Haircut')).toBeVisible();
-  await tapTab(page, 'Clock page');
+  await tapPageDot(page, 'Clock');
   await tapTab(page, 'Alarms');
   await tapButtons(page, 'Add alarm', 'Save');
 }
 
 async function cookWithInterruptions(page) {
-  await tapTab(page, 'Recipes page');
+  await tapPageDot(page, 'Recipes');
   await page.getByLabel('Search recipes').fill('shakshuka');
   await tapButtons(page, 'Shakshuka', 'Start cooking', 'Next', 'Start 6 min timer');
   await page.clock.fastForward('06:01');
