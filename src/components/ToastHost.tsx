@@ -1,10 +1,11 @@
-import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { Text } from './Text';
+import { useUnreadableDataNotice } from '../hooks/system/useUnreadableDataNotice';
 import { useAppState, useSession } from '../store/appState';
 import type { Toast } from '../store/session/session';
 import { ThemeScope, useTheme } from '../theme/ThemeProvider';
@@ -52,11 +53,9 @@ function TransientToast(): ReactNode {
 
 /** Storage problems stay on screen until they are resolved or acknowledged. */
 function StorageNotice(): ReactNode {
-  const { stores, writeQueue } = useAppState();
+  const { writeQueue } = useAppState();
   const hasFailedWrite = useStore(writeQueue.status, (status) => status.hasFailedWrite);
-  const [hasUnreadableData, setHasUnreadableData] = useState(() =>
-    Object.values(stores).some((store) => store.hasUnreadableData),
-  );
+  const [hasUnreadableData, acknowledgeNotice] = useUnreadableDataNotice();
 
   if (hasFailedWrite) {
     return (
@@ -69,7 +68,7 @@ function StorageNotice(): ReactNode {
   return hasUnreadableData ? (
     <ToastView
       message="Some saved items couldn’t be opened. They have been kept."
-      action={{ label: 'OK', onPress: () => setHasUnreadableData(false) }}
+      action={{ label: 'OK', onPress: acknowledgeNotice }}
     />
   ) : null;
 }
