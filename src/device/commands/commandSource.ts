@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { mapAndroidIntent, mapAppIntent, mapOpenedUrl } from './mapNativeRequest';
 import { commandBridge } from '../../../modules/command-bridge';
 import { createRequestQueue, type CommandRequest, type CommandSource } from '../../services/commands';
+import { consumeReloadFlag } from '../timeZoneReload';
 
 /** Each `id` is the action's link. */
 const QUICK_ACTIONS = [
@@ -31,17 +32,20 @@ export function createCommandSource(bridge = commandBridge): CommandSource {
     requests.map(isIos ? mapAppIntent : mapAndroidIntent).forEach(forwardRequest);
   }
 
-  bridge?.addListener('onRequestQueued', () => void drainNativeQueue());
-  void drainNativeQueue();
-
-  // On Android the bridge queues links too, because `getInitialURL` repeats on a relaunch from Recents.
-  if (isIos) {
-    Linking.addEventListener('url', ({ url }) => forwardUrl(url));
-    void Linking.getInitialURL().then(forwardUrl);
+  async function forwardLaunchRequests(): Promise<void> {
+    if (await consumeReloadFlag()) return;
+    forwardUrl(QuickActions.initial?.id);
+    if (isIos) forwardUrl(await Linking.getInitialURL());
   }
 
+  bridge?.addListener('onRequestQueued', () => void drainNativeQueue());
+  void drainNativeQueue();
+  void forwardLaunchRequests();
+
+  // On Android the bridge queues links too, because `getInitialURL` repeats on a relaunch from Recents.
+  if (isIos) Linking.addEventListener('url', ({ url }) => forwardUrl(url));
+
   QuickActions.addListener(({ id }) => forwardUrl(id));
-  forwardUrl(QuickActions.initial?.id);
   void QuickActions.setItems(QUICK_ACTIONS.map((action) => (isIos ? action : { ...action, icon: null })));
 
   return { hasSiri: isIos, subscribe: queue.subscribe };

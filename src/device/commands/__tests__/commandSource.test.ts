@@ -2,10 +2,12 @@ import * as QuickActions from 'expo-quick-actions';
 import { Linking, Platform } from 'react-native';
 
 import { parseCommandLink } from '../../../lib/commands/commandLink';
+import { consumeReloadFlag } from '../../timeZoneReload';
 import { createCommandSource } from '../commandSource';
 import { mapAndroidIntent } from '../mapNativeRequest';
 
 jest.mock('expo-quick-actions', () => ({ addListener: jest.fn(), setItems: jest.fn() }));
+jest.mock('../../timeZoneReload', () => ({ consumeReloadFlag: jest.fn(async () => false) }));
 
 const TIMER_REQUEST = {
   action: Platform.select({ ios: 'timer', android: 'android.intent.action.SET_TIMER' }),
@@ -32,6 +34,15 @@ test('a launch link is delivered once, to the first subscriber', async () => {
   subscribe();
 
   expect(requests).toEqual([{ link: url, origin: 'link' }]);
+});
+
+test('a launch link is not delivered again after a time zone reload', async () => {
+  consumeReloadFlag.mockResolvedValueOnce(true);
+  const { requests, subscribe } = await startSource([], 'sconce://music');
+
+  subscribe();
+
+  expect(requests).toEqual([]);
 });
 
 test('a later native request is delivered, with the origin `user` only on iOS', async () => {
