@@ -8,7 +8,7 @@ export const deviceConnectivity: ConnectivitySource = {
     const reportState = ({ isConnected, isInternetReachable }: NetworkState): void =>
       listener(isConnected !== false && isInternetReachable !== false);
 
-    void getNetworkStateAsync().then(reportState);
+    getNetworkStateAsync().then(reportState, () => undefined);
     const subscription = addNetworkStateListener(reportState);
     return () => subscription.remove();
   },

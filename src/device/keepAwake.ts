@@ -4,7 +4,8 @@ import type { KeepAwakeService } from '../services/system';
 
 export const deviceKeepAwake: KeepAwakeService = {
   acquireWakeLock: (tag) => {
-    void activateKeepAwakeAsync(tag);
-    return () => void deactivateKeepAwake(tag);
+    // Android rejects both calls once the activity is destroyed.
+    activateKeepAwakeAsync(tag).catch(() => undefined);
+    return () => void deactivateKeepAwake(tag).catch(() => undefined);
   },
 };
