@@ -13,7 +13,7 @@ import { AppStateContext, loadAppState, type AppState } from './src/store/appSta
 import { loadFonts } from './src/theme/fonts';
 import { SPLASH_COLOR } from './src/theme/palettes';
 
-export function App({ services }: { services: Services }): ReactNode {
+export function App({ services, onReady }: { services: Services; onReady?: () => void }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [appState, setAppState] = useState<AppState | null>(null);
 
@@ -24,6 +24,10 @@ export function App({ services }: { services: Services }): ReactNode {
   }, [services]);
 
   useEffect(() => appState?.writeQueue.cancelRetry, [appState]);
+
+  useEffect(() => {
+    if (appState) onReady?.();
+  }, [appState, onReady]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

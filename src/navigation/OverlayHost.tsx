@@ -11,6 +11,7 @@ import { StopRingingButton } from '../screens/clock/StopRingingButton';
 import { CameraOverlay } from '../screens/home/cameras/CameraOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
+import { useSession } from '../store/appState';
 
 /** A layer that throws renders nothing until its retry, so it cannot take the others down. */
 function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }>): ReactNode {
@@ -26,6 +27,7 @@ function Layer({ isCovered, children }: PropsWithChildren<{ isCovered: boolean }
 /** Renders the full-screen overlays above `children`. A later overlay covers an earlier one. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
+  const { home, idleMonitor } = useSession();
   const screensaverPhase = useScreensaverPhase();
   const isScreensaverOpen = screensaverPhase !== 'closed';
   const isRinging = useIsRinging();
@@ -40,7 +42,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
     <>
       <Layer isCovered={screensaverPhase === 'open' || isRinging || isCameraOpen}>{children}</Layer>
       {hasOverlay ? (
-        <OverlayWindow>
+        <OverlayWindow onBackPress={isCameraOpen ? home.cameraPresenter.dismissView : idleMonitor.wakeScreen}>
           {isScreensaverOpen ? (
             <Layer isCovered={isRinging || isCameraOpen}>
               <Screensaver />

@@ -20,11 +20,16 @@ export interface DateTimePickerProps {
   renderTrigger: (onPress: () => void) => ReactNode;
 }
 
+export interface OverlayWindowProps extends PropsWithChildren {
+  /** Receives Android's back button, which does not reach `useBackButton` from a separate window. */
+  onBackPress: () => void;
+}
+
 export interface NativeViews {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   PagerView: ComponentType<PagerViewProps>;
-  /** Presents its children above every other view, system dialogs included. */
-  OverlayWindow: ComponentType<PropsWithChildren>;
+  /** Presents its children above every other view, native pickers included. */
+  OverlayWindow: ComponentType<OverlayWindowProps>;
   /** Hides the status bar and the navigation bar while mounted. */
   HiddenSystemBars: ComponentType;
 }
