@@ -13,6 +13,7 @@ import { StopRingingButton } from '../screens/clock/StopRingingButton';
 import { CameraOverlay } from '../screens/home/cameras/CameraOverlay';
 import { Screensaver } from '../screens/screensaver/Screensaver';
 import { useServices } from '../services/useServices';
+import { useSession } from '../store/appState';
 
 interface LayerProps extends PropsWithChildren {
   isCovered: boolean;
@@ -33,6 +34,7 @@ function Layer({ isCovered, Fallback, children }: LayerProps): ReactNode {
 /** Renders the full-screen overlays above `children`. A later overlay covers an earlier one. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   const { OverlayWindow } = useServices();
+  const { home, idleMonitor } = useSession();
   const screensaverPhase = useScreensaverPhase();
   const isScreensaverOpen = screensaverPhase !== 'closed';
   const isRinging = useIsRinging();
@@ -49,7 +51,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
         {children}
       </Layer>
       {hasOverlay ? (
-        <OverlayWindow>
+        <OverlayWindow onBackPress={isCameraOpen ? home.cameraPresenter.dismissView : idleMonitor.wakeScreen}>
           {isScreensaverOpen ? (
             <Layer isCovered={isRinging || isCameraOpen} Fallback={ScreensaverFallback}>
               <TimeZoneScope>
