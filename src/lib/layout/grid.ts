@@ -20,7 +20,7 @@ export interface SizeLimits {
 
 export const GRID_SIZE: GridSize = { w: 12, h: 8 };
 
-export function hasOverlap(first: GridRect, second: GridRect): boolean {
+function hasOverlap(first: GridRect, second: GridRect): boolean {
   return (
     first.x < second.x + second.w &&
     second.x < first.x + first.w &&
