@@ -7,7 +7,7 @@ import { useMeasuredSize } from '../hooks/ui/useMeasuredSize';
 import { clampNumber, snapToStep, type SteppedRange } from '../lib/math';
 import { WHITE } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../theme/tokens';
+import { RADIUS, TOUCH_TARGET_SIZE, THUMB_SHADOW } from '../theme/tokens';
 
 const THUMB_SIZE = 22;
 const ESTIMATED_SIZE = { width: 200, height: TOUCH_TARGET_SIZE };
@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
     height: THUMB_SIZE,
     borderRadius: RADIUS.pill,
     backgroundColor: WHITE,
-    boxShadow: '0 1px 4px rgba(0, 0, 0, 0.45)',
+    boxShadow: THUMB_SHADOW,
   },
 });

@@ -11,5 +11,5 @@ export const PAGE_FOOTER_HEIGHT = 36;
 
 export const SPRING_CONFIG = { duration: 250, dampingRatio: 0.85 };
 
-export const THUMB_SHADOW = '0 1px 3px rgba(0, 0, 0, 0.45)';
+export const THUMB_SHADOW = '0 1px 4px rgba(0, 0, 0, 0.45)';
 export const FLOATING_SHADOW = '0 12px 32px rgba(0, 0, 0, 0.35)';
