@@ -31,7 +31,7 @@ export function FieldRow({ label, labelColor, detail, leading, value, children }
     <View style={styles.row}>
       {leading}
       <View style={styles.labels}>
-        <Text color={labelColor} numberOfLines={2}>
+        <Text color={labelColor} numberOfLines={3}>
           {label}
         </Text>
         {detail ? (
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   labels: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
-  value: { maxWidth: '55%' },
+  value: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -99,6 +99,8 @@ const styles = StyleSheet.create({
   },
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     maxWidth: '100%',
     minHeight: 58,
@@ -107,5 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: 29,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.xs },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 16, paddingVertical: SPACING.sm },
 });

@@ -6,11 +6,13 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { useChildLockGuard } from '../../components/pin/usePinGuards';
+import { RetryButton } from '../../components/RetryButton';
 import { SkeletonRows } from '../../components/Skeleton';
 import { StateMessage } from '../../components/StateCard';
 import { Text } from '../../components/Text';
 import type { PolledResult } from '../../hooks/system/usePolledQuery';
 import { useToday } from '../../hooks/time/useToday';
+import type { DaySchedule } from '../../lib/calendar/dayEntries';
 import type { CalendarDate } from '../../lib/time/calendarDate';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
@@ -23,6 +25,10 @@ export interface DaySelectionProps {
 export interface CalendarViewProps extends DaySelectionProps {
   /** Shows the agenda from `day`. */
   onOpenDay: (day: CalendarDate) => void;
+}
+
+export interface WeekProps extends Pick<CalendarViewProps, 'onOpenDay'> {
+  schedule: DaySchedule[];
 }
 
 interface ViewCardProps extends PropsWithChildren {
@@ -71,7 +77,7 @@ export function ResultPlaceholder({
         title={`Can’t read your ${subject}`}
         message="Sconce will keep trying. Check its access in Settings if this lasts."
       >
-        <Button label="Try again" variant="primary" onPress={result.retryRequest} />
+        <RetryButton onPress={result.retryRequest} />
       </StateMessage>
     </ScrollView>
   );
@@ -91,6 +97,13 @@ export function AddEventButton({ day }: { day: CalendarDate }): ReactNode {
       onPress={() => requireChildLock(() => navigation.navigate('EventEditor', { day }))}
     />
   );
+}
+
+/** Renders nothing unless `count` is positive. */
+export function MoreEventsButton({ count, onPress }: { count: number; onPress: () => void }): ReactNode {
+  return count > 0 ? (
+    <Button label={`+${count}`} aria-label={`Show ${count} more`} onPress={onPress} />
+  ) : null;
 }
 
 export function TodayButton({ selectedDay, onSelectDay }: DaySelectionProps): ReactNode {

@@ -16,19 +16,20 @@ import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
 function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }): ReactNode {
-  const { isPhone, safeSize } = useScreenLayout();
+  const { isPhone, isPortraitPhone, safeSize } = useScreenLayout();
   const { title, servings, totalTime, steps } = recipe;
+  const photoHeight = Math.round(safeSize.height * 0.27);
   const facts = [
     servings && `Serves ${servings}${scale === 1 ? '' : ` at ${formatScale(1)}`}`,
     totalTime,
     steps.length === 1 ? '1 step' : `${steps.length} steps`,
   ];
   return (
-    <Card style={[styles.summary, isPhone ? null : styles.row]}>
+    <Card style={[styles.summary, isPortraitPhone ? null : styles.row]}>
       <RecipePhoto
         listing={recipe}
-        height={isPhone ? safeSize.height / 4 : 240}
-        style={isPhone ? null : styles.photo}
+        height={photoHeight}
+        style={isPortraitPhone ? null : [styles.photo, { minHeight: photoHeight }]}
       />
       <View style={styles.facts}>
         <Text variant="label" color="accent">
@@ -60,14 +61,14 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactNode {
     <View style={[styles.column, styles.row, { gap }]}>
       {isLandscape ? (
         <View style={isPhone ? styles.column : styles.wideColumn}>
-          <ScrollView contentContainerStyle={{ gap }}>
+          <ScrollView contentContainerStyle={[styles.content, { gap }]}>
             {summary}
             {method}
           </ScrollView>
         </View>
       ) : null}
       <View style={[styles.column, { gap }]}>
-        <ScrollView contentContainerStyle={{ gap }}>
+        <ScrollView contentContainerStyle={[styles.content, { gap }]}>
           {isLandscape ? null : summary}
           <IngredientChecklist ingredients={recipe.ingredients} scale={scale} onScaleChange={setScale} />
           {isLandscape ? null : method}
@@ -86,9 +87,10 @@ export function RecipeOverview({ recipe }: { recipe: Recipe }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  content: { flexGrow: 1 },
   column: { flex: 1 },
   wideColumn: { flex: 1.6 },
   summary: { padding: 0 },
-  photo: { width: '48%', height: 'auto', minHeight: 240 },
+  photo: { width: '42%', height: 'auto' },
   facts: { flexShrink: 1, justifyContent: 'center', gap: SPACING.xs, padding: CARD_PADDING },
 });

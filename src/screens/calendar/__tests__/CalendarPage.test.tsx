@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
   setFaultMode,
+  TABLET,
   typeText,
 } from '../../../../test/interactions';
 import { switchProfile } from '../../../../test/profileInteractions';
@@ -78,6 +79,17 @@ describe('views', () => {
     await pressButton(/ 2 April, 1 event/);
 
     expect(screen.getByRole('button', { name: 'Dentist, 9:00 – 10:00' })).toBeOnTheScreen();
+  });
+
+  test('the week view counts events that have no room, and opens their day', async () => {
+    const events = ['Dentist', 'Optician', 'Vet'].map((title) => buildEvent({ id: title, title }));
+    await renderCalendar(events, { windowSize: TABLET });
+    await pressControl('tab', 'Week');
+    expect(screen.queryByText('Vet')).not.toBeOnTheScreen();
+
+    await pressButton('Show 1 more');
+
+    expect(screen.getByText('Vet')).toBeOnTheScreen();
   });
 
   test('hiding a calendar affects only the active profile', async () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Arc, ArcGauge } from '../../../components/ArcGauge';
 import { Chip } from '../../../components/Chip';
 import type { IconName } from '../../../components/Icon';
 import { IconDisc } from '../../../components/IconDisc';
@@ -22,7 +23,6 @@ import {
 import { DISC_COLORS, WHITE } from '../../../theme/palettes';
 import { SPACING } from '../../../theme/tokens';
 import { useScreenLayout } from '../../../theme/useScreenLayout';
-import { ArcGauge } from '../ArcGauge';
 
 const COUNTDOWN_SEC = CAMERA_TIMEOUTS_MS.doorbell / SECOND_MS;
 
@@ -43,14 +43,7 @@ function Countdown(): ReactNode {
   const shownSec = clampNumber(remainingSec, 0, COUNTDOWN_SEC);
   return (
     <View accessible role="timer" aria-label={`Closes in ${shownSec} seconds`}>
-      <ArcGauge
-        size={52}
-        strokeWidth={4}
-        color={WHITE}
-        startAngle={-90}
-        sweepAngle={360}
-        filledRange={[0, shownSec / COUNTDOWN_SEC]}
-      >
+      <ArcGauge size={52} strokeWidth={4} arc={<Arc range={[0, shownSec / COUNTDOWN_SEC]} color={WHITE} />}>
         <Text size={17} weight="semibold" isTabular>
           {shownSec}
         </Text>
@@ -66,18 +59,18 @@ interface CameraHeaderProps {
 }
 
 export function CameraHeader({ view, accessory, isLive }: CameraHeaderProps): ReactNode {
-  const { isPhone, isLandscape } = useScreenLayout();
+  const { isPortraitPhone, isPhone } = useScreenLayout();
   const { homes = [] } = useHomes();
   const locale = useLocale();
   const { icon, title } = HEADINGS[view.kind];
   const homeName = homes.length > 1 ? homes.find(({ id }) => id === accessory?.homeId)?.name : undefined;
   const details = title
     ? [accessory?.name, formatShortTime(new Date(view.openedAt), locale)]
-    : [accessory?.room];
+    : [accessory?.room === accessory?.name ? 'Camera' : accessory?.room];
 
   return (
     <View style={styles.header}>
-      <View style={[styles.group, isPhone && !isLandscape ? styles.fullRow : styles.fill]}>
+      <View style={[styles.group, isPortraitPhone ? styles.fullRow : styles.fill]}>
         <IconDisc icon={icon} size={isPhone ? 48 : 60} fill="amber" />
         <View style={styles.fill}>
           <Text role="heading" variant="title" size={isPhone ? 24 : 32} numberOfLines={2}>
