@@ -18,7 +18,7 @@ export function App({ services, onReady }: { services: Services; onReady?: () =>
   const [appState, setAppState] = useState<AppState | null>(null);
 
   useEffect(() => {
-    void Promise.all([loadAppState(services), Promise.allSettled([loadFonts()])]).then(([state]) =>
+    void Promise.all([Promise.allSettled([loadFonts()]), loadAppState(services)]).then(([, state]) =>
       setAppState(state),
     );
   }, [services]);

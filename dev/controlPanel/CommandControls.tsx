@@ -5,7 +5,7 @@ import { OptionButtons } from './OptionButtons';
 import { PlainTextInput } from './PlainTextInput';
 import { Button } from '../../src/components/Button';
 import { COMMAND_EXAMPLES } from '../../src/components/commands/commandExamples';
-import { FieldGroup, FieldSection } from '../../src/components/FieldGroup';
+import { RowGroup, FieldSection } from '../../src/components/RowGroup';
 import { ToggleRow } from '../../src/components/ToggleRow';
 import type { FakeServices } from '../fakes/createFakeServices';
 
@@ -42,9 +42,9 @@ export function CommandControls({ services }: { services: FakeServices }): React
         onSubmitEditing={openLink}
       />
       <Button label="Open link" onPress={openLink} />
-      <FieldGroup>
+      <RowGroup>
         <ToggleRow label="On-device recognition" isOn={isSupported} onChange={changeSupport} />
-      </FieldGroup>
+      </RowGroup>
     </FieldSection>
   );
 }

@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FieldGroup } from '../../src/components/FieldGroup';
-import { ChoiceRow } from '../../src/components/FieldRow';
-import { IconButton } from '../../src/components/IconButton';
-import { TitleBar } from '../../src/components/TitleBar';
-import { useTheme } from '../../src/theme/ThemeProvider';
-import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
-import type { DevSession } from '../devSession';
-import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
 import { CommandControls } from './CommandControls';
 import { HomeControls } from './HomeControls';
 import { MusicControls } from './MusicControls';
 import { ProfileControls } from './ProfileControls';
 import { ServiceControls } from './ServiceControls';
+import { ChoiceRow } from '../../src/components/FieldRow';
+import { IconButton } from '../../src/components/IconButton';
+import { RowGroup } from '../../src/components/RowGroup';
+import { TitleBar } from '../../src/components/TitleBar';
+import { useTheme } from '../../src/theme/ThemeProvider';
+import { FLOATING_SHADOW, SPACING } from '../../src/theme/tokens';
+import type { DevSession } from '../devSession';
+import { SCENARIO_NAMES, SCENARIOS, type ScenarioName } from '../scenarios';
 
 interface ControlPanelProps {
   session: DevSession;
@@ -47,7 +47,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
     >
       <TitleBar title="Control panel" titleVariant="heading" onClose={() => isSettingsOpen.setState(false)} />
       <ScrollView contentContainerStyle={styles.content}>
-        <FieldGroup title="Scenario" footer="Choosing a scenario resets its stored data.">
+        <RowGroup title="Scenario" footer="Choosing a scenario resets its stored data.">
           {SCENARIO_NAMES.map((name) => (
             <ChoiceRow
               key={name}
@@ -56,7 +56,7 @@ export function ControlPanel({ session, onSelectScenario }: ControlPanelProps): 
               onPress={() => onSelectScenario(name)}
             />
           ))}
-        </FieldGroup>
+        </RowGroup>
         <HomeControls services={session.services} />
         <CommandControls services={session.services} />
         <ProfileControls services={session.services} />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { FieldGroup } from '../../src/components/FieldGroup';
 import { ActionRow } from '../../src/components/FieldRow';
+import { RowGroup } from '../../src/components/RowGroup';
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeHome } from '../fakes/home';
 
@@ -15,7 +15,7 @@ const HOME_ACTIONS: Record<string, (home: FakeHome) => void> = {
 
 export function HomeControls({ services }: { services: FakeServices }): ReactNode {
   return (
-    <FieldGroup title="Home">
+    <RowGroup title="Home">
       {Object.entries(HOME_ACTIONS).map(([label, runAction]) => (
         <ActionRow
           key={label}
@@ -26,6 +26,6 @@ export function HomeControls({ services }: { services: FakeServices }): ReactNod
           }}
         />
       ))}
-    </FieldGroup>
+    </RowGroup>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { FieldGroup } from '../../src/components/FieldGroup';
+import { RowGroup } from '../../src/components/RowGroup';
 import { ToggleRow } from '../../src/components/ToggleRow';
 import type { FakeMusicSource } from '../fakes/music';
 
 export function MusicControls({ music: { isSubscribed } }: { music: FakeMusicSource }): ReactNode {
   const isOn = useStore(isSubscribed);
   return (
-    <FieldGroup title="Music">
+    <RowGroup title="Music">
       <ToggleRow label="Subscription" isOn={isOn} onChange={(value) => isSubscribed.setState(value)} />
-    </FieldGroup>
+    </RowGroup>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
-import { FieldGroup } from '../../src/components/FieldGroup';
 import { FieldRow } from '../../src/components/FieldRow';
+import { RowGroup } from '../../src/components/RowGroup';
 import { ToggleRow } from '../../src/components/ToggleRow';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { SAMPLE_PINS } from '../sample/profiles';
@@ -11,13 +11,13 @@ export function ProfileControls({ services }: { services: FakeServices }): React
   const { outcome } = services.ownerAuthentication;
   const hasPasscode = useStore(outcome) !== 'noPasscode';
   return (
-    <FieldGroup title="Profiles">
+    <RowGroup title="Profiles">
       <FieldRow label="Mum’s PIN" value={SAMPLE_PINS.mum} />
       <ToggleRow
         label="Device has a passcode"
         isOn={hasPasscode}
         onChange={(isOn) => outcome.setState(isOn ? 'authenticated' : 'noPasscode')}
       />
-    </FieldGroup>
+    </RowGroup>
   );
 }

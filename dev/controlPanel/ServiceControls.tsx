@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { OptionButtons } from './OptionButtons';
-import { FieldGroup, FieldSection } from '../../src/components/FieldGroup';
+import { RowGroup, FieldSection } from '../../src/components/RowGroup';
 import { ToggleRow } from '../../src/components/ToggleRow';
 import { ACCESS_STATUSES, PERMISSION_NAMES } from '../../src/lib/permissions/access';
 import type { DevSession } from '../devSession';
@@ -24,7 +24,7 @@ export function ServiceControls({ session }: { session: DevSession }): ReactNode
 
   return (
     <>
-      <FieldGroup title="Network">
+      <RowGroup title="Network">
         <ToggleRow label="Online" isOn={isOnline} onChange={(value) => context.isOnline.setState(value)} />
         <ToggleRow
           label="Live providers"
@@ -32,7 +32,7 @@ export function ServiceControls({ session }: { session: DevSession }): ReactNode
           isOn={usesLiveProviders}
           onChange={switchProviders}
         />
-      </FieldGroup>
+      </RowGroup>
       <FieldSection title="Permissions">
         {PERMISSION_NAMES.map((name) => (
           <OptionButtons

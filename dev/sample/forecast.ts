@@ -7,7 +7,7 @@ import { BRISTOL, SAMPLE_CITY_RESULTS } from './cities';
 import { getLocationKey, type Coordinates } from '../../src/lib/cities/city';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/lib/time/durations';
 import { convertToTimeZone } from '../../src/lib/time/format';
-import type { Forecast, ForecastHour } from '../../src/lib/weather/forecast';
+import type { Forecast, HourlyReading } from '../../src/lib/weather/forecast';
 import { getLocalDate } from '../../src/lib/weather/forecastSelectors';
 
 /** WMO codes by local hour of the first day: a bright morning, then rain from 15:00. */
@@ -20,7 +20,7 @@ function getMeanTemperatureC({ lat }: Coordinates, dayIndex: number): number {
   return 31 - Math.abs(lat) * 0.4 + 4 * Math.sin(dayIndex * 0.7);
 }
 
-function buildHour(coordinates: Coordinates, midnight: number, index: number): ForecastHour {
+function buildHour(coordinates: Coordinates, midnight: number, index: number): HourlyReading {
   const [dayIndex, hour] = [Math.floor(index / 24), index % 24];
   const weatherCode = HOURLY_CODES[index] ?? (hour >= 10 && hour < 18 ? DAILY_CODES[dayIndex] : null) ?? 2;
   return {

@@ -25,7 +25,7 @@ interface PressableRowProps extends FieldRowProps {
   disabled?: boolean;
 }
 
-/** A row of a `FieldGroup`: label at the start, value or `children` at the end. */
+/** A row of a `RowGroup`: label at the start, value or `children` at the end. */
 export function FieldRow({ label, labelColor, detail, leading, value, children }: FieldRowProps): ReactNode {
   return (
     <View style={styles.row}>

@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
 
 import type { AudioSessionManager } from '../services/audio';
+import { createSerialQueue } from '../services/serialQueue';
 
 const RAMP_START_VOLUME = 0.25;
 const RAMP_STEP_COUNT = 30;
@@ -20,14 +21,14 @@ function startVolumeRamp(player: AudioPlayer, durationMs: number): () => void {
 export function createAudioSessionManager(): AudioSessionManager {
   const leases = new Set<symbol>();
   const players = new Set<AudioPlayer>();
-  let operationQueue = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   /**
    * Deactivation pauses every player, so operations run in order. iOS rejects a session change while another
    * framework uses the session, which must not prevent the next operation.
    */
   function enqueueOperation(operation: () => Promise<void> | void): void {
-    operationQueue = operationQueue.then(operation).catch(() => undefined);
+    void runSerially(operation);
   }
 
   function activateSession(): void {

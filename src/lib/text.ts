@@ -25,3 +25,7 @@ export function getLengthError(text: string, maxLength: number): string | null {
 export function formatPercentage(fraction: number): string {
   return `${Math.round(fraction * 100)}%`;
 }
+
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

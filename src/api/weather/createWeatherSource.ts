@@ -5,6 +5,7 @@ import { fetchAlertReport } from './fetchAlertReport';
 import { parseAirQuality } from './parseAirQuality';
 import { parseCitySearch } from './parseCitySearch';
 import { parseForecast } from './parseForecast';
+import { createSerialQueue } from '../../services/serialQueue';
 
 export const WEATHER_ENDPOINTS = {
   forecast: 'https://api.open-meteo.com/v1/forecast',
@@ -34,13 +35,10 @@ function createRequestQueue(
   url: string,
   parameters: QueryParameters,
 ): (coordinates: Coordinates) => Promise<unknown> {
-  let lastRequest: Promise<unknown> = Promise.resolve();
+  const runSerially = createSerialQueue();
   return (coordinates) => {
     const { lat, lon } = roundCoordinates(coordinates);
-    const sendRequest = (): Promise<unknown> =>
-      http.fetchJson(url, { latitude: lat, longitude: lon, ...parameters });
-    lastRequest = lastRequest.then(sendRequest, sendRequest);
-    return lastRequest;
+    return runSerially(() => http.fetchJson(url, { latitude: lat, longitude: lon, ...parameters }));
   };
 }
 

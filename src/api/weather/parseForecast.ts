@@ -1,6 +1,6 @@
 import { DAY_MS, SECOND_MS } from '../../lib/time/durations';
 import { isSunUp } from '../../lib/weather/daylight';
-import type { Forecast, ForecastDay, ForecastHour } from '../../lib/weather/forecast';
+import type { Forecast, DailyReading, HourlyReading } from '../../lib/weather/forecast';
 import { parseResponse } from '../parseResponse';
 import { forecastResponseSchema, readMetricValue, type ResponseTime } from './forecastResponse';
 
@@ -8,7 +8,7 @@ import { forecastResponseSchema, readMetricValue, type ResponseTime } from './fo
 function mapSunTimes(
   sunrise: number | null,
   sunset: number | null,
-): Pick<ForecastDay, 'sunrise' | 'sunset' | 'polarPeriod'> {
+): Pick<DailyReading, 'sunrise' | 'sunset' | 'polarPeriod'> {
   const daylightMs = sunrise === null || sunset === null ? null : sunset - sunrise;
   return daylightMs === 0 || daylightMs === DAY_MS
     ? { sunrise: null, sunset: null, polarPeriod: daylightMs === 0 ? 'night' : 'day' }
@@ -28,7 +28,7 @@ export function parseForecast(raw: unknown): Forecast {
   const parseDate = (time: ResponseTime): string =>
     (typeof time === 'number' ? new Date(parseInstant(time) + offsetMs).toISOString() : time).slice(0, 10);
 
-  const daily = response.daily.time.map((time, index): ForecastDay => {
+  const daily = response.daily.time.map((time, index): DailyReading => {
     const readValue = (name: string): number | null =>
       readMetricValue(name, response.daily[name]?.[index], response.daily_units[name]);
     return {
@@ -53,7 +53,7 @@ export function parseForecast(raw: unknown): Forecast {
     return time === null ? null : isSunUp({ daily, timeZone }, time);
   };
 
-  const hourly = response.hourly.time.map(parseInstant).map((time, index): ForecastHour => {
+  const hourly = response.hourly.time.map(parseInstant).map((time, index): HourlyReading => {
     const readValue = (name: string): number | null =>
       readMetricValue(name, response.hourly[name]?.[index], response.hourly_units[name]);
     return {

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 
 import type { Collection } from '../../lib/calendar/event';
-import { FieldGroup } from '../FieldGroup';
 import { ChoiceRow } from '../FieldRow';
+import { RowGroup } from '../RowGroup';
 import { ColorDot } from './ColorMarks';
 
 interface CollectionChoicesProps extends PropsWithChildren {
@@ -22,7 +22,7 @@ export function CollectionChoices({
   ...groupProps
 }: CollectionChoicesProps): ReactNode {
   return (
-    <FieldGroup {...groupProps}>
+    <RowGroup {...groupProps}>
       {collections.map(({ id, title, color }) => (
         <ChoiceRow
           key={id}
@@ -33,6 +33,6 @@ export function CollectionChoices({
         />
       ))}
       {children}
-    </FieldGroup>
+    </RowGroup>
   );
 }

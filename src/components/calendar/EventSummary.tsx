@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../hooks/settings/useLocale';
 import { getEntryColors, type DayEntry } from '../../lib/calendar/dayEntries';
-import { describeEntryTime, joinDetails } from '../../lib/calendar/descriptions';
+import { describeEntryTime } from '../../lib/calendar/descriptions';
 import { getDisplayTitle } from '../../lib/calendar/event';
-import { normalizeText } from '../../lib/text';
+import { joinDetails, normalizeText } from '../../lib/text';
 import { SPACING } from '../../theme/tokens';
 import { Text } from '../Text';
 import { ColorBar } from './ColorMarks';

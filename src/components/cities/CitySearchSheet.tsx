@@ -4,10 +4,10 @@ import { useCitySearchQuery } from '../../hooks/cities/useCitySearchQuery';
 import { useSearchQuery } from '../../hooks/ui/useSearchQuery';
 import { useCloseSheet } from '../../hooks/ui/useSheets';
 import type { City } from '../../lib/cities/city';
-import { FieldGroup } from '../FieldGroup';
 import { FieldRow } from '../FieldRow';
 import { IconDisc } from '../IconDisc';
 import { RetryButton } from '../RetryButton';
+import { RowGroup } from '../RowGroup';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
 import { SkeletonRows } from '../Skeleton';
@@ -46,7 +46,7 @@ function CityResults({ query, onSelect }: CitySearchProps & { query: string }): 
     );
   }
   return (
-    <FieldGroup footer="Places from GeoNames, through Open-Meteo.">
+    <RowGroup footer="Places from GeoNames, through Open-Meteo.">
       {results.map(({ id, city, region }) => (
         <Touchable
           key={id}
@@ -56,7 +56,7 @@ function CityResults({ query, onSelect }: CitySearchProps & { query: string }): 
           <FieldRow label={city.name} detail={region} leading={<IconDisc icon="map-marker" />} />
         </Touchable>
       ))}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

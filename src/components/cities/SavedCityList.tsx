@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { useSaveCity, useSavedCities, useSavedCityEdits } from '../../hooks/cities/useSavedCities';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
-import { FieldGroup } from '../FieldGroup';
 import { ActionRow, FIELD_ROW_HEIGHT, FieldRow } from '../FieldRow';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ReorderableList } from '../ReorderableList';
+import { RowGroup } from '../RowGroup';
 import { CitySearchSheet } from './CitySearchSheet';
 
 /** The active profile's saved cities, with add, reorder and remove. */
@@ -17,7 +17,7 @@ export function SavedCityList(): ReactNode {
   const openSheet = useOpenSheet();
 
   return (
-    <FieldGroup title="Saved cities">
+    <RowGroup title="Saved cities">
       {cities.length > 0 ? (
         <ReorderableList
           items={cities}
@@ -43,6 +43,6 @@ export function SavedCityList(): ReactNode {
         leading={<Icon name="plus" color="accent" />}
         onPress={() => openSheet(<CitySearchSheet onSelect={saveCity} />)}
       />
-    </FieldGroup>
+    </RowGroup>
   );
 }

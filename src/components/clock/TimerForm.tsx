@@ -6,7 +6,7 @@ import { NumberWheel, WHEEL_ROW_HEIGHT } from './NumberWheel';
 import { useStartTimer } from '../../hooks/clock/useTimers';
 import { useFormDraft } from '../../hooks/ui/useFormDraft';
 import { useShowToast } from '../../hooks/ui/useShowToast';
-import { formatDuration } from '../../lib/clock/clockFormat';
+import { describeDuration } from '../../lib/clock/clockFormat';
 import { TIMER_PRESETS_SEC } from '../../lib/clock/timer';
 import { MAX_NAME_LENGTH } from '../../lib/limits';
 import { getLengthError } from '../../lib/text';
@@ -65,7 +65,7 @@ export function TimerForm({ isWide = false, initialLabel = '', onStarted }: Time
           {TIMER_PRESETS_SEC.map((durationSec) => (
             <Button
               key={durationSec}
-              label={formatDuration(durationSec)}
+              label={describeDuration(durationSec)}
               accessibilityHint="Starts a timer"
               style={styles.preset}
               onPress={() => submitTimer(durationSec)}

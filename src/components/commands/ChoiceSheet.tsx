@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useCommandRunner } from '../../hooks/commands/useCommandRunner';
 import { useCloseSheet, useOpenSheet } from '../../hooks/ui/useSheets';
 import { CommandError } from '../../lib/commands/command';
-import { FieldGroup } from '../FieldGroup';
 import { DisclosureRow, type FieldRowProps } from '../FieldRow';
+import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
 
 interface ChoiceSheetProps<Item> {
@@ -23,11 +23,11 @@ function ChoiceSheet<Item>({ title, items, describeItem, onChoose }: ChoiceSheet
   };
   return (
     <Sheet title={title}>
-      <FieldGroup>
+      <RowGroup>
         {items.map((item, index) => (
           <DisclosureRow key={index} {...describeItem(item)} onPress={() => chooseItem(item)} />
         ))}
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }

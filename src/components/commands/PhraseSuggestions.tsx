@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { COMMAND_EXAMPLES } from './commandExamples';
 import { SPACING } from '../../theme/tokens';
 import { Card } from '../Card';
-import { FieldSection } from '../FieldGroup';
 import { IconDisc } from '../IconDisc';
+import { FieldSection } from '../RowGroup';
 import { Text } from '../Text';
 
 export function PhraseSuggestions(): ReactNode {

@@ -10,7 +10,7 @@ import { IconDisc } from '../IconDisc';
 
 export const ACCESSORY_DISC_SIZE = 40;
 
-const TYPE_ICONS: Record<AccessoryType, IconName> = {
+const ACCESSORY_ICONS: Record<AccessoryType, IconName> = {
   light: 'lightbulb',
   switch: 'light-switch',
   outlet: 'power-plug',
@@ -35,7 +35,7 @@ const LOCK_ICONS = { locked: 'lock', unlocked: 'lock-open-variant', jammed: 'loc
 function getAccessoryIcon({ type, state, lowBattery }: Accessory): IconName {
   if (state.lock) return LOCK_ICONS[state.lock];
   if (state.door && state.door !== 'closed') return type === 'garageDoor' ? 'garage-open' : 'door-open';
-  return lowBattery && !state.isDetected ? 'battery-alert-variant-outline' : TYPE_ICONS[type];
+  return lowBattery && !state.isDetected ? 'battery-alert-variant-outline' : ACCESSORY_ICONS[type];
 }
 
 export function AccessoryDisc({ accessory, tone }: Omit<AccessoryStatus, 'statusText'>): ReactNode {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { usePlayerState } from '../../hooks/music/usePlayer';
+import { joinDetails } from '../../lib/text';
 import { ACCENT_COLORS } from '../../theme/palettes';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
@@ -12,7 +13,7 @@ export function NowPlayingChip(): ReactNode {
   return (
     <Chip icon="music-note" iconTint={ACCENT_COLORS.dark.pink}>
       <Text weight="medium" numberOfLines={1}>
-        {[entry.title, entry.subtitle].filter(Boolean).join(' · ')}
+        {joinDetails(entry.title, entry.subtitle)}
       </Text>
     </Chip>
   );

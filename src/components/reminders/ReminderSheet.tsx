@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { ReminderListChoices, useWritableReminderLists } from './ReminderListChoices';
 import { useHiddenCollectionIds } from '../../hooks/calendar/useHiddenCollections';
 import { useReminderLists, useReminderMutation } from '../../hooks/reminders/useReminders';
 import { useToday } from '../../hooks/time/useToday';
@@ -8,16 +9,15 @@ import { useFormDraft } from '../../hooks/ui/useFormDraft';
 import { useCloseSheet } from '../../hooks/ui/useSheets';
 import { getReminderTitleError, reminderFieldsSchema, type Reminder } from '../../lib/reminders/reminder';
 import { normalizeText } from '../../lib/text';
-import { getCalendarDate, parseCalendarDate } from '../../lib/time/calendarDate';
+import { getCalendarDate, getDayStart } from '../../lib/time/calendarDate';
 import { useServices } from '../../services/useServices';
 import { Button } from '../Button';
 import { DateTimeInput } from '../DateTimeInput';
-import { FieldGroup } from '../FieldGroup';
 import { FieldRow } from '../FieldRow';
+import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
 import { ErrorText, TextField } from '../TextField';
 import { ToggleRow } from '../ToggleRow';
-import { ReminderListChoices, useWritableReminderLists } from './ReminderListChoices';
 
 interface ReminderSheetProps {
   /** Absent for a new reminder. */
@@ -84,7 +84,7 @@ export function ReminderSheet({ reminder, preferredListId }: ReminderSheetProps)
         onChangeText={(title) => updateFields({ title })}
         onSubmitEditing={submitReminder}
       />
-      <FieldGroup>
+      <RowGroup>
         <ToggleRow
           label="Due date"
           isOn={fields.dueDate !== null}
@@ -95,16 +95,16 @@ export function ReminderSheet({ reminder, preferredListId }: ReminderSheetProps)
             <DateTimeInput
               label="Due"
               mode="date"
-              value={parseCalendarDate(fields.dueDate)}
+              value={getDayStart(fields.dueDate)}
               onChange={(date) => updateFields({ dueDate: getCalendarDate(date) })}
             />
           </FieldRow>
         )}
-      </FieldGroup>
+      </RowGroup>
       {reminder && !canMoveReminders ? (
-        <FieldGroup footer="To move it to another list, use the Reminders app.">
+        <RowGroup footer="To move it to another list, use the Reminders app.">
           <FieldRow label="List" value={list?.title} />
-        </FieldGroup>
+        </RowGroup>
       ) : (
         <ReminderListChoices selectedId={list?.id ?? null} onSelect={(listId) => updateFields({ listId })} />
       )}

@@ -7,7 +7,7 @@ import { PRECIPITATION_COLOR, SKY_MUTED_COLOR } from './weatherColors';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { formatTemperature } from '../../lib/temperature';
 import { formatDayName } from '../../lib/weather/dayLabels';
-import type { ForecastDay } from '../../lib/weather/forecast';
+import type { DailyReading } from '../../lib/weather/forecast';
 import { formatNotableChance } from '../../lib/weather/measurements';
 import type { TemperatureScale } from '../../lib/weather/temperatureScale';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -20,7 +20,7 @@ const TEMPERATURE_WIDTH = 2.4;
 const MIN_ROW_WIDTH = NAME_WIDTH + IMAGE_WIDTH + 2 * TEMPERATURE_WIDTH;
 
 interface DayRangeProps {
-  day: ForecastDay;
+  day: DailyReading;
   localDate: string;
   scale: TemperatureScale;
   /** The chance of rain and then the bar are omitted where they do not fit. */

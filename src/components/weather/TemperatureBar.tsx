@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getTemperatureColor } from './weatherColors';
-import type { ForecastDay } from '../../lib/weather/forecast';
+import type { DailyReading } from '../../lib/weather/forecast';
 import { getScaleFraction, type TemperatureScale } from '../../lib/weather/temperatureScale';
 import { applyOpacity, BLACK } from '../../theme/palettes';
 import { RADIUS } from '../../theme/tokens';
@@ -11,7 +11,7 @@ import { RADIUS } from '../../theme/tokens';
 const BAR_HEIGHT = 6;
 
 interface TemperatureBarProps {
-  day: ForecastDay;
+  day: DailyReading;
   scale: TemperatureScale;
 }
 

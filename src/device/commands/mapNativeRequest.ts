@@ -1,6 +1,6 @@
 import type { NativeRequest } from '../../../modules/command-bridge';
 import { buildCommandLink } from '../../lib/commands/commandLink';
-import { DAY_NAMES } from '../../lib/commands/repeatDays';
+import { WEEKDAY_WORDS } from '../../lib/commands/repeatDays';
 import type { CommandRequest } from '../../services/commands';
 
 type RequestParameters = NativeRequest['parameters'];
@@ -14,7 +14,7 @@ function buildTimerLink({ seconds, label = '' }: RequestParameters): string {
 /** `days` holds `java.util.Calendar` day numbers, in which 1 is Sunday. */
 function buildAlarmLink({ hour, minutes = '0', days = '', label = '' }: RequestParameters): string {
   if (!hour) return buildCommandLink('page', { name: 'alarms' });
-  const dayNames = days.split(',').map((day) => DAY_NAMES[Number(day) - 1] ?? day);
+  const dayNames = days.split(',').map((day) => WEEKDAY_WORDS[Number(day) - 1] ?? day);
   return buildCommandLink('alarm', {
     time: `${hour}:${minutes.padStart(2, '0')}`,
     days: dayNames.join(),

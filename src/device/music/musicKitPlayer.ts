@@ -7,6 +7,7 @@ import { musicKitBridge } from '../../../modules/music-kit-bridge';
 import type { MusicItem } from '../../lib/music/catalog';
 import { IDLE_PLAYER_STATE } from '../../lib/music/playerState';
 import type { MusicPlayer } from '../../services/music';
+import { createSerialQueue } from '../../services/serialQueue';
 import { applyTimeout } from '../../services/timeout';
 
 function serializeItems(items: MusicItem[]): string {
@@ -17,7 +18,7 @@ export function createMusicKitPlayer(): MusicPlayer {
   const { getState, setState, subscribe } = createStore(() => IDLE_PLAYER_STATE);
   let queuedItems: MusicItem[] = [];
   let hasQueue = false;
-  let lastEdit = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   musicKitBridge?.addListener('onPlayerChange', (nativeState) => {
     hasQueue = nativeState.currentEntry !== null;
@@ -26,9 +27,7 @@ export function createMusicKitPlayer(): MusicPlayer {
 
   /** MusicKit can misplace an entry if edits overlap, so each edit waits for the previous one. */
   function editQueue(applyEdit: () => Promise<void>): Promise<void> {
-    const edit = lastEdit.then(() => applyTimeout(applyEdit()));
-    lastEdit = edit.catch(() => undefined);
-    return edit;
+    return runSerially(() => applyTimeout(applyEdit()));
   }
 
   async function replaceQueue(items: MusicItem[], startIndex: number | null): Promise<void> {

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { runRecognition } from './runRecognition';
 import { ServiceError } from '../../lib/serviceError';
 import type { AudioSessionManager } from '../../services/audio';
+import { createSerialQueue } from '../../services/serialQueue';
 import type { SpeechService } from '../../services/speech';
 
 const ANDROID_13_API_LEVEL = 33;
@@ -44,13 +45,7 @@ function runSynthesis(text: string, signal: AbortSignal): Promise<void> {
 }
 
 export function createSpeechService(audio: AudioSessionManager): SpeechService {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = result.catch(() => undefined);
-    return result;
-  }
+  const runSerially = createSerialQueue();
 
   return {
     checkRecognitionSupport: async () => {
@@ -60,7 +55,7 @@ export function createSpeechService(audio: AudioSessionManager): SpeechService {
       return installedLocales.includes(languageTag);
     },
     recognizePhrase: (request) =>
-      runExclusively(async () => {
+      runSerially(async () => {
         if (request.signal.aborted) return '';
         const languageTag = getOnDeviceLanguageTag();
         if (!languageTag) throw new ServiceError('refused', 'The device locale has no on-device recogniser');
@@ -68,7 +63,7 @@ export function createSpeechService(audio: AudioSessionManager): SpeechService {
         return runRecognition(languageTag, request).finally(releaseSession);
       }),
     speakText: (text, signal) =>
-      runExclusively(async () => {
+      runSerially(async () => {
         if (!signal.aborted) await runSynthesis(text, signal);
       }),
   };

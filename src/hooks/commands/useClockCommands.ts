@@ -1,5 +1,5 @@
 import { getNextOccurrence } from '../../lib/clock/alarm';
-import { formatDuration, formatRepeatDays, formatTimeUntilRing } from '../../lib/clock/clockFormat';
+import { describeDuration, formatRepeatDays, formatTimeUntilRing } from '../../lib/clock/clockFormat';
 import { CommandError, type CommandOfType } from '../../lib/commands/command';
 import { getCalendarDate } from '../../lib/time/calendarDate';
 import { formatTime } from '../../lib/time/format';
@@ -30,7 +30,7 @@ export function useClockCommands(): ClockCommands {
     setTimer: ({ durationSec, label }) =>
       reportResult(
         startTimer(durationSec, label),
-        `${label ? `${label} timer` : 'Timer'} set for ${formatDuration(durationSec)}`,
+        `${label ? `${label} timer` : 'Timer'} set for ${describeDuration(durationSec)}`,
       ),
     setAlarm: ({ time, repeatDays, label = '', date }) => {
       const now = new Date();

@@ -27,7 +27,10 @@ export function usePhraseRecognition(onPhrase: (transcript: string) => void): Re
     const request = { signal: controller.signal, timeoutMs: SILENCE_TIMEOUT_MS, onTranscript: setTranscript };
     requestMicrophone()
       .then(async (accessStatus) => {
-        if (!hasAccess(accessStatus)) { setStatus('denied'); return; }
+        if (!hasAccess(accessStatus)) {
+          setStatus('denied');
+          return;
+        }
         setStatus('listening');
         reportPhrase(await speech.recognizePhrase(request));
         setStatus('ended');

@@ -1,15 +1,15 @@
 import type { DayEntry } from './dayEntries';
 import { getEventDays, type EventTiming } from './event';
-import { countDaysBetween, parseCalendarDate, type CalendarDate } from '../time/calendarDate';
+import { countDaysBetween, getDayStart, type CalendarDate } from '../time/calendarDate';
 import { formatDate, formatRelativeDay, formatShortTime, type TimeFormat } from '../time/format';
 
 /** Returns "Today", "Tomorrow", a weekday within the coming week, or a date. */
 export function describeDay(day: CalendarDate, today: CalendarDate, format: TimeFormat): string {
   const dayCount = countDaysBetween(today, day);
-  const date = parseCalendarDate(day);
+  const date = getDayStart(day);
   return dayCount > 1 && dayCount < 7
     ? formatDate(date, 'shortWeekday', format)
-    : formatRelativeDay(date, parseCalendarDate(today), format);
+    : formatRelativeDay(date, getDayStart(today), format);
 }
 
 /** Describes the part of an event that falls on the entry's day. */
@@ -33,15 +33,11 @@ export function describeTiming(timing: EventTiming, format: TimeFormat): string 
   const formatDay = (date: Date): string =>
     formatDate(date, firstDay === lastDay ? 'full' : 'medium', format);
   if (timing.isAllDay) {
-    return [...new Set([firstDay, lastDay])].map((day) => formatDay(parseCalendarDate(day))).join(' – ');
+    return [...new Set([firstDay, lastDay])].map((day) => formatDay(getDayStart(day))).join(' – ');
   }
   const [start, end] = [new Date(timing.start), new Date(timing.end)];
   const endDay = firstDay === lastDay ? '' : `${formatDay(end)}, `;
   return `${formatDay(start)}, ${formatShortTime(start, format)} – ${endDay}${formatShortTime(end, format)}`;
-}
-
-export function joinDetails(...details: (string | null)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function describeEventCount(eventCount: number): string {

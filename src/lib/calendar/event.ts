@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { addCalendarDays, getCalendarDate, parseCalendarDate, type DayRange } from '../time/calendarDate';
+import { addCalendarDays, getCalendarDate, getDayStart, type DayRange } from '../time/calendarDate';
 
 /** A calendar of events, or a list of reminders. */
 export interface Collection {
@@ -45,8 +45,8 @@ export function getEventDays(timing: EventTiming): DayRange {
 
 export function getRangeInterval({ firstDay, lastDay }: DayRange): Interval {
   return {
-    start: parseCalendarDate(firstDay).getTime(),
-    end: parseCalendarDate(addCalendarDays(lastDay, 1)).getTime(),
+    start: getDayStart(firstDay).getTime(),
+    end: getDayStart(addCalendarDays(lastDay, 1)).getTime(),
   };
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from '../limits';
 import { getLengthError } from '../text';
 import { getTimingKey, type CalendarEvent, type EventFields, type EventTiming } from './event';
-import { getCalendarDate, parseCalendarDate, type CalendarDate } from '../time/calendarDate';
+import { getCalendarDate, getDayStart, type CalendarDate } from '../time/calendarDate';
 import { HOUR_MS } from '../time/durations';
 
 const DEFAULT_START_HOUR = 9;
@@ -25,7 +25,7 @@ export type EventForm = z.infer<typeof eventFormSchema>;
 export type EventFormErrors = Record<'title' | 'location' | 'end', string | null>;
 
 function getTimeOnDay(day: CalendarDate, hour: number): number {
-  return setHours(parseCalendarDate(day), hour).getTime();
+  return setHours(getDayStart(day), hour).getTime();
 }
 
 export function createEventForm(day: CalendarDate, now: Date): EventForm {

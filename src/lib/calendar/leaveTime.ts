@@ -5,11 +5,11 @@ import { foldText, normalizeText } from '../text';
 import type { DayEntry } from './dayEntries';
 import { MINUTE_MS, SECOND_MS } from '../time/durations';
 
-export const TRAVEL_MODES = ['drive', 'walk', 'transit'] as const;
+export const TRAVEL_MODE_IDS = ['drive', 'walk', 'transit'] as const;
 
-export type TravelMode = (typeof TRAVEL_MODES)[number];
+export type TravelMode = (typeof TRAVEL_MODE_IDS)[number];
 
-export const leaveTimeConfigSchema = z.object({ travelMode: z.enum(TRAVEL_MODES).catch('drive') });
+export const leaveTimeConfigSchema = z.object({ travelMode: z.enum(TRAVEL_MODE_IDS).catch('drive') });
 
 const MARGIN_MS = 5 * MINUTE_MS;
 const LINK_PATTERN = /\b(?:[a-z]+:\/\/|www\.|[\w.-]+\.[a-z]{2,}\/)\S*/gi;

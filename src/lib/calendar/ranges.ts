@@ -6,7 +6,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import {
   createDayRange,
   getCalendarDate,
-  parseCalendarDate,
+  getDayStart,
   type CalendarDate,
   type DayRange,
 } from '../time/calendarDate';
@@ -15,12 +15,12 @@ import {
 export type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 export function getWeekRange(day: CalendarDate, weekStartsOn: WeekdayIndex): DayRange {
-  return createDayRange(getCalendarDate(startOfWeek(parseCalendarDate(day), { weekStartsOn })), 7);
+  return createDayRange(getCalendarDate(startOfWeek(getDayStart(day), { weekStartsOn })), 7);
 }
 
 /** Returns the whole weeks that cover the month of `day`. */
 export function getMonthGridRange(day: CalendarDate, weekStartsOn: WeekdayIndex): DayRange {
-  const date = parseCalendarDate(day);
+  const date = getDayStart(day);
   return {
     firstDay: getWeekRange(getCalendarDate(startOfMonth(date)), weekStartsOn).firstDay,
     lastDay: getWeekRange(getCalendarDate(endOfMonth(date)), weekStartsOn).lastDay,
@@ -32,7 +32,7 @@ export function isSameMonth(firstDay: CalendarDate, secondDay: CalendarDate): bo
 }
 
 /** Returns the first day of the month `monthCount` after that of `day`, or `today` if it is in that month. */
-export function shiftMonth(day: CalendarDate, monthCount: number, today: CalendarDate): CalendarDate {
-  const firstDay = getCalendarDate(addMonths(startOfMonth(parseCalendarDate(day)), monthCount));
+export function stepMonth(day: CalendarDate, monthCount: number, today: CalendarDate): CalendarDate {
+  const firstDay = getCalendarDate(addMonths(startOfMonth(getDayStart(day)), monthCount));
   return isSameMonth(firstDay, today) ? today : firstDay;
 }

@@ -17,7 +17,7 @@ function splitDuration(totalSec: number): Record<'hours' | 'minutes' | 'seconds'
   return {
     hours: Math.floor(totalSec / 3600),
     minutes: Math.floor(totalSec / 60) % 60,
-    seconds: totalSec % 60,
+    seconds: Math.floor(totalSec) % 60,
   };
 }
 
@@ -35,7 +35,7 @@ export function formatStopwatchTime(elapsedMs: number): string {
 }
 
 /** Returns "7 h 20 min", without the units that are zero. */
-export function formatDuration(totalSec: number): string {
+export function describeDuration(totalSec: number): string {
   const { hours, minutes, seconds } = splitDuration(totalSec);
   return Object.entries({ d: Math.floor(hours / 24), h: hours % 24, min: minutes, s: seconds })
     .filter(([, count]) => count > 0)
@@ -45,7 +45,7 @@ export function formatDuration(totalSec: number): string {
 
 export function formatTimeUntilRing(ringTime: Date, now: Date): string {
   const minuteCount = Math.floor(ringTime.getTime() / MINUTE_MS) - Math.floor(now.getTime() / MINUTE_MS);
-  return `Rings in ${formatDuration(Math.max(1, minuteCount) * 60)}`;
+  return `Rings in ${describeDuration(Math.max(1, minuteCount) * 60)}`;
 }
 
 /** `day` 0 is Sunday. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatDuration } from './clockFormat';
+import { describeDuration } from './clockFormat';
 import { hasRingTimedOut } from './ringTimeout';
 import { SECOND_MS } from '../time/durations';
 import { instantSchema } from '../time/schemas';
@@ -33,7 +33,7 @@ export function getTimerDurationError(durationSec: number): string | null {
 }
 
 export function getTimerTitle({ label, durationSec }: Timer): string {
-  return label || `${formatDuration(durationSec)} timer`;
+  return label || `${describeDuration(durationSec)} timer`;
 }
 
 /** Counts boundaries between clock seconds, so that every timer's digits change on the same tick. */

@@ -1,6 +1,6 @@
 import { getPosition } from 'suncalc';
 
-import { formatDuration } from './clockFormat';
+import { describeDuration } from './clockFormat';
 import type { City } from '../cities/city';
 import { convertToTimeZone, formatRelativeDay, type TimeFormat } from '../time/format';
 
@@ -24,6 +24,6 @@ export function getCityTime({ lat, lon, timeZone }: City, now: Date, format: Tim
     offsetText:
       offsetMin === 0
         ? 'same time'
-        : `${offsetMin > 0 ? '+' : '−'}${formatDuration(Math.abs(offsetMin) * 60)}`,
+        : `${offsetMin > 0 ? '+' : '−'}${describeDuration(Math.abs(offsetMin) * 60)}`,
   };
 }

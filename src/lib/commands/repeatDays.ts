@@ -2,9 +2,9 @@ import { DAYS_OF_WEEK } from '../clock/alarm';
 import { listWords } from '../recipes/search';
 
 /** Indexed by the values of an alarm's `repeatDays`. */
-export const DAY_NAMES = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
+export const WEEKDAY_WORDS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-const DAY = `(?:${DAY_NAMES.join('|')}|week ?day|weekend)`;
+const DAY = `(?:${WEEKDAY_WORDS.join('|')}|week ?day|weekend)`;
 const RANGE_WORD = '(?:to|through)';
 const FURTHER_DAYS = `(?:,? (?:and |${RANGE_WORD} )?${DAY}s?)`;
 
@@ -20,7 +20,7 @@ function parseDayWord(word: string): number[] {
   if (/^weekdays?$/.test(word)) return [1, 2, 3, 4, 5];
   if (/^weekends?$/.test(word)) return [6, 0];
   const stem = word.replace(/s$/, '');
-  return DAYS_OF_WEEK.filter((day) => stem.length >= 3 && DAY_NAMES[day]?.startsWith(stem));
+  return DAYS_OF_WEEK.filter((day) => stem.length >= 3 && WEEKDAY_WORDS[day]?.startsWith(stem));
 }
 
 /** Parses day names, their abbreviations, ranges, "weekdays", "weekends" and "daily". Null for any other word. */

@@ -24,9 +24,3 @@ export function describeItem({ kind, subtitle, isLive }: MusicItem): string {
 export function describeOutputs([firstName = 'Speakers', ...otherNames]: readonly string[]): string {
   return otherNames.length > 0 ? `${firstName} + ${otherNames.length}` : firstName;
 }
-
-/** Returns "3:07" or "1:03:07". */
-export function formatTrackTime(totalSec: number): string {
-  const parts = [totalSec / 3600, (totalSec / 60) % 60, totalSec % 60].slice(totalSec < 3600 ? 1 : 0);
-  return parts.map((part, index) => String(Math.floor(part)).padStart(index > 0 ? 2 : 1, '0')).join(':');
-}

@@ -19,18 +19,18 @@ export function getCalendarDate(instant: Date | number): CalendarDate {
 }
 
 /** Returns the start of `day` in the device's zone. */
-export function parseCalendarDate(day: CalendarDate): Date {
+export function getDayStart(day: CalendarDate): Date {
   return parseISO(day);
 }
 
 export function addCalendarDays(day: CalendarDate, dayCount: number): CalendarDate {
-  return getCalendarDate(addDays(parseCalendarDate(day), dayCount));
+  return getCalendarDate(addDays(getDayStart(day), dayCount));
 }
 
 export function countDaysBetween(earlierDay: CalendarDate, laterDay: CalendarDate): number {
   return earlierDay === laterDay
     ? 0
-    : differenceInCalendarDays(parseCalendarDate(laterDay), parseCalendarDate(earlierDay));
+    : differenceInCalendarDays(getDayStart(laterDay), getDayStart(earlierDay));
 }
 
 export function createDayRange(firstDay: CalendarDate, dayCount: number): DayRange {
@@ -38,7 +38,5 @@ export function createDayRange(firstDay: CalendarDate, dayCount: number): DayRan
 }
 
 export function listDays({ firstDay, lastDay }: DayRange): CalendarDate[] {
-  return eachDayOfInterval({ start: parseCalendarDate(firstDay), end: parseCalendarDate(lastDay) }).map(
-    getCalendarDate,
-  );
+  return eachDayOfInterval({ start: getDayStart(firstDay), end: getDayStart(lastDay) }).map(getCalendarDate);
 }

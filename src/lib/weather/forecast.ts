@@ -17,14 +17,14 @@ const currentWeatherSchema = conditionsSchema.extend({
   uvIndex: measurementSchema,
 });
 
-const forecastHourSchema = conditionsSchema.extend({
+const hourlyReadingSchema = conditionsSchema.extend({
   time: z.number(),
   precipitationProbability: measurementSchema,
   precipitationMm: measurementSchema,
   windGustKmh: measurementSchema,
 });
 
-const forecastDaySchema = z.object({
+const dailyReadingSchema = z.object({
   /** Calendar date at the location. */
   date: z.iso.date(),
   weatherCode: measurementSchema,
@@ -44,11 +44,11 @@ const forecastDaySchema = z.object({
 export const forecastSchema = z.object({
   timeZone: z.string(),
   current: currentWeatherSchema,
-  hourly: z.array(forecastHourSchema),
-  daily: z.array(forecastDaySchema),
+  hourly: z.array(hourlyReadingSchema),
+  daily: z.array(dailyReadingSchema),
 });
 
 export type CurrentWeather = z.infer<typeof currentWeatherSchema>;
-export type ForecastHour = z.infer<typeof forecastHourSchema>;
-export type ForecastDay = z.infer<typeof forecastDaySchema>;
+export type HourlyReading = z.infer<typeof hourlyReadingSchema>;
+export type DailyReading = z.infer<typeof dailyReadingSchema>;
 export type Forecast = z.infer<typeof forecastSchema>;

@@ -1,6 +1,6 @@
 import type { WeatherAlert } from './alerts';
 import { getCondition } from './conditions';
-import type { Forecast, ForecastHour } from './forecast';
+import type { Forecast, HourlyReading } from './forecast';
 import { selectUpcomingHours } from './forecastSelectors';
 import { HOUR_MS } from '../time/durations';
 
@@ -12,7 +12,7 @@ const HEAVY_RAIN_MM_PER_HOUR = 7.6;
 const HEAVY_RAIN_CODES: (number | null)[] = [65, 82];
 
 interface NoticeRule extends Pick<WeatherAlert, 'title' | 'description'> {
-  isMatch: (hour: ForecastHour) => boolean;
+  isMatch: (hour: HourlyReading) => boolean;
 }
 
 const NOTICE_RULES: NoticeRule[] = [

@@ -1,7 +1,7 @@
 import type { Units } from '../settings/screenSettings';
 import { formatTemperature } from '../temperature';
 import { formatPercentage } from '../text';
-import type { ForecastDay } from './forecast';
+import type { DailyReading } from './forecast';
 
 export const KM_PER_MILE = 1.609344;
 export const MM_PER_INCH = 25.4;
@@ -34,7 +34,7 @@ export interface Reading {
 
 export const MISSING_READING: Reading = { value: MISSING_VALUE, detail: 'No reading' };
 
-export function formatHighAndLow({ highC, lowC }: ForecastDay, units: Units): string {
+export function formatHighAndLow({ highC, lowC }: DailyReading, units: Units): string {
   return `H ${formatTemperature(highC, units)} L ${formatTemperature(lowC, units)}`;
 }
 
@@ -44,7 +44,7 @@ export function formatNotableChance(percent: number | null): string | null {
 }
 
 export function describeWind(
-  { windSpeedKmh, windDirectionDeg }: Pick<ForecastDay, 'windSpeedKmh' | 'windDirectionDeg'>,
+  { windSpeedKmh, windDirectionDeg }: Pick<DailyReading, 'windSpeedKmh' | 'windDirectionDeg'>,
   units: Units,
 ): Reading {
   if (windSpeedKmh === null) return MISSING_READING;
@@ -74,7 +74,7 @@ export function describeHumidity(percent: number | null): Reading {
 }
 
 export function describePrecipitation(
-  { precipitationProbability, precipitationMm }: ForecastDay,
+  { precipitationProbability, precipitationMm }: DailyReading,
   units: Units,
 ): Reading {
   const value =

@@ -1,5 +1,5 @@
 import { getCondition, type ConditionKind } from './conditions';
-import type { CurrentWeather, Forecast, ForecastHour } from './forecast';
+import type { CurrentWeather, Forecast, HourlyReading } from './forecast';
 import { selectUpcomingHours } from './forecastSelectors';
 import { convertToTimeZone, formatTime, type TimeFormat } from '../time/format';
 
@@ -16,13 +16,13 @@ function getPrecipitationName({ weatherCode }: Pick<CurrentWeather, 'weatherCode
   return PRECIPITATION_NAMES[getCondition(weatherCode).kind];
 }
 
-function selectOutlookHours(forecast: Forecast, now: Date): ForecastHour[] {
+function selectOutlookHours(forecast: Forecast, now: Date): HourlyReading[] {
   return selectUpcomingHours(forecast, now).slice(1, 1 + OUTLOOK_HOUR_COUNT);
 }
 
 /** Says when precipitation starts or stops within 12 hours, such as "Rain from 15:00". Null if it does neither. */
 export function describeOutlook(forecast: Forecast, now: Date, format: TimeFormat): string | null {
-  const formatStart = (hour: ForecastHour): string =>
+  const formatStart = (hour: HourlyReading): string =>
     formatTime(convertToTimeZone(hour.time, forecast.timeZone), format);
   const currentName = getPrecipitationName(forecast.current);
 

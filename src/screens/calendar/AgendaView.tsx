@@ -10,9 +10,9 @@ import {
   ViewCard,
   type CalendarViewProps,
 } from './viewParts';
-import { Divider } from '../../components/FieldGroup';
 import { IconButton } from '../../components/IconButton';
 import { ReminderRow } from '../../components/reminders/ReminderRow';
+import { Divider } from '../../components/RowGroup';
 import { StateMessage } from '../../components/StateCard';
 import { Text } from '../../components/Text';
 import { useNextDeparture } from '../../hooks/calendar/useLeaveTime';
@@ -25,7 +25,7 @@ import { buildAgenda, type AgendaItem } from '../../lib/calendar/agenda';
 import {
   countDaysBetween,
   createDayRange,
-  parseCalendarDate,
+  getDayStart,
   type CalendarDate,
 } from '../../lib/time/calendarDate';
 import { formatDate, formatRelativeDay } from '../../lib/time/format';
@@ -37,10 +37,10 @@ const AGENDA_DAY_COUNT = 30;
 function useDayTitles(day: CalendarDate): { title: string; subtitle: string } {
   const today = useToday();
   const locale = useLocale();
-  const date = parseCalendarDate(day);
+  const date = getDayStart(day);
   return Math.abs(countDaysBetween(today, day)) <= 1
     ? {
-        title: formatRelativeDay(date, parseCalendarDate(today), locale),
+        title: formatRelativeDay(date, getDayStart(today), locale),
         subtitle: formatDate(date, 'full', locale),
       }
     : { title: formatDate(date, 'weekday', locale), subtitle: formatDate(date, 'dayMonth', locale) };

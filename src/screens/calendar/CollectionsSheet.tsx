@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { ColorDot } from '../../components/calendar/ColorMarks';
-import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useHiddenCollectionIds, useSetCollectionVisible } from '../../hooks/calendar/useHiddenCollections';
@@ -21,7 +21,7 @@ function CollectionToggles({ collections = [], ...groupProps }: CollectionToggle
   const hiddenIds = useHiddenCollectionIds();
   const setCollectionVisible = useSetCollectionVisible();
   return (
-    <FieldGroup {...groupProps}>
+    <RowGroup {...groupProps}>
       {collections.map(({ id, title, color }) => (
         <ToggleRow
           key={id}
@@ -32,7 +32,7 @@ function CollectionToggles({ collections = [], ...groupProps }: CollectionToggle
         />
       ))}
       {collections.length === 0 ? <FieldRow label="None available" labelColor="muted" /> : null}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

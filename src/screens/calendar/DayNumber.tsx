@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { parseCalendarDate, type CalendarDate } from '../../lib/time/calendarDate';
+import { getDayStart, type CalendarDate } from '../../lib/time/calendarDate';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS } from '../../theme/tokens';
 
@@ -33,7 +33,7 @@ export function DayNumber({ day, isToday, isSelected = false, isMuted = false }:
         weight={isToday ? 'semibold' : 'medium'}
         color={isToday ? 'inverse' : plainColor}
       >
-        {parseCalendarDate(day).getDate()}
+        {getDayStart(day).getDate()}
       </Text>
     </View>
   );

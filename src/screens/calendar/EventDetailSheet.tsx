@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import { ColorDot } from '../../components/calendar/ColorMarks';
-import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
 import { useChildLockGuard } from '../../components/pin/usePinGuards';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../hooks/settings/useLocale';
@@ -61,7 +61,7 @@ export function EventDetailSheet({ entry: { event, copies, day } }: { entry: Day
   return (
     <Sheet title="Event">
       <Text variant="title">{getDisplayTitle(event)}</Text>
-      <FieldGroup>
+      <RowGroup>
         <FieldRow
           label={describeTiming(event.timing, locale)}
           detail={event.isRecurring ? 'Repeats' : undefined}
@@ -70,12 +70,12 @@ export function EventDetailSheet({ entry: { event, copies, day } }: { entry: Day
         {event.location === '' ? null : (
           <FieldRow label={event.location} leading={<Icon name="map-marker-outline" color="muted" />} />
         )}
-      </FieldGroup>
-      <FieldGroup title={copies.length === 1 ? 'Calendar' : 'Calendars'}>
+      </RowGroup>
+      <RowGroup title={copies.length === 1 ? 'Calendar' : 'Calendars'}>
         {copies.map((copy) => (
           <CalendarCopyRow key={copy.event.id} {...copy} day={day} />
         ))}
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }

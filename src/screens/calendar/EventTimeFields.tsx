@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DateTimeInput } from '../../components/DateTimeInput';
-import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { RowGroup } from '../../components/RowGroup';
 import { ErrorText } from '../../components/TextField';
 import { ToggleRow } from '../../components/ToggleRow';
 import type { EventForm } from '../../lib/calendar/eventForm';
@@ -36,11 +36,11 @@ export function EventTimeFields({
 
   return (
     <View style={styles.fields}>
-      <FieldGroup footer={footer}>
+      <RowGroup footer={footer}>
         <ToggleRow label="All day" isOn={isAllDay} onChange={(isOn) => onChange({ isAllDay: isOn })} />
         {renderRow('Start', start, (time) => onChange({ start: time, end: time + Math.max(0, end - start) }))}
         {renderRow('End', end, (time) => onChange({ end: time }))}
-      </FieldGroup>
+      </RowGroup>
       <ErrorText message={error} />
     </View>
   );

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AgendaView } from './AgendaView';
 import { DAY_NUMBER_SIZE } from './DayNumber';
-import { MonthGrid } from './MonthGrid';
+import { MonthTable } from './MonthTable';
 import {
   AddEventButton,
   ResultPlaceholder,
@@ -19,8 +19,8 @@ import { useLocale } from '../../hooks/settings/useLocale';
 import type { PolledResult } from '../../hooks/system/usePolledQuery';
 import { useToday } from '../../hooks/time/useToday';
 import { buildSchedule, type DaySchedule } from '../../lib/calendar/dayEntries';
-import { getMonthGridRange, shiftMonth } from '../../lib/calendar/ranges';
-import { parseCalendarDate } from '../../lib/time/calendarDate';
+import { getMonthGridRange, stepMonth } from '../../lib/calendar/ranges';
+import { getDayStart } from '../../lib/time/calendarDate';
 import { formatDate } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useScreenLayout } from '../../theme/useScreenLayout';
@@ -42,13 +42,13 @@ function useMonth({ selectedDay, onSelectDay }: DaySelectionProps): Month {
   const range = getMonthGridRange(selectedDay, locale.weekStartsOn);
   const result = useSchedule(range);
   return {
-    title: formatDate(parseCalendarDate(selectedDay), 'monthYear', locale),
+    title: formatDate(getDayStart(selectedDay), 'monthYear', locale),
     result,
     schedule: result.data ?? buildSchedule([], [], range),
     stepButtons: (
       <StepButtons
         unit="month"
-        onStep={(direction) => onSelectDay(shiftMonth(selectedDay, direction, today))}
+        onStep={(direction) => onSelectDay(stepMonth(selectedDay, direction, today))}
       />
     ),
   };
@@ -58,7 +58,7 @@ export function MiniMonth(props: DaySelectionProps): ReactNode {
   const { title, schedule, stepButtons } = useMonth(props);
   return (
     <ViewCard isFitted title={title} actions={stepButtons}>
-      <MonthGrid {...props} schedule={schedule} lineCount={0} />
+      <MonthTable {...props} schedule={schedule} lineCount={0} />
     </ViewCard>
   );
 }
@@ -90,7 +90,7 @@ function FullMonth({ onOpenDay, ...selection }: CalendarViewProps): ReactNode {
           showsVerticalScrollIndicator={false}
           contentContainerStyle={styles.grid}
         >
-          <MonthGrid
+          <MonthTable
             schedule={schedule}
             lineCount={lineCount}
             selectedDay={selection.selectedDay}

@@ -13,7 +13,7 @@ import { WeekTimeGrid } from './WeekTimeGrid';
 import { useSchedule } from '../../hooks/calendar/useSchedule';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { getWeekRange } from '../../lib/calendar/ranges';
-import { addCalendarDays, parseCalendarDate, type CalendarDate } from '../../lib/time/calendarDate';
+import { addCalendarDays, getDayStart, type CalendarDate } from '../../lib/time/calendarDate';
 import { formatDate } from '../../lib/time/format';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
@@ -22,7 +22,7 @@ export function WeekView({ selectedDay, onSelectDay, onOpenDay }: CalendarViewPr
   const locale = useLocale();
   const range = getWeekRange(selectedDay, locale.weekStartsOn);
   const schedule = useSchedule(range);
-  const formatDay = (day: CalendarDate): string => formatDate(parseCalendarDate(day), 'dayMonth', locale);
+  const formatDay = (day: CalendarDate): string => formatDate(getDayStart(day), 'dayMonth', locale);
   const Week = isLandscape && !isPhone ? WeekTimeGrid : WeekList;
 
   const actions = (

@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useToday } from '../../hooks/time/useToday';
-import { parseCalendarDate, type CalendarDate } from '../../lib/time/calendarDate';
+import { getDayStart, type CalendarDate } from '../../lib/time/calendarDate';
 import { formatDate } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -21,7 +21,7 @@ export function WeekdayButton({ day, direction, onOpenDay }: WeekdayButtonProps)
   const { fontScale } = useTheme();
   const locale = useLocale();
   const isToday = useToday() === day;
-  const date = parseCalendarDate(day);
+  const date = getDayStart(day);
   return (
     <Touchable
       aria-label={formatDate(date, 'full', locale)}

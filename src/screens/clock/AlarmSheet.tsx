@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { RepeatDayPicker } from './RepeatDayPicker';
 import { Button } from '../../components/Button';
 import { DateTimeInput } from '../../components/DateTimeInput';
-import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { ChoiceRow, FieldRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
+import { RowGroup, FieldSection } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { ErrorText, TextField } from '../../components/TextField';
 import { DEFAULT_ALARM_FIELDS, useAlarmEdits, useSaveAlarm } from '../../hooks/clock/useAlarms';
@@ -57,7 +57,7 @@ export function AlarmSheet({ alarm }: { alarm?: Alarm }): ReactNode {
   return (
     <Sheet title={alarm ? 'Edit alarm' : 'New alarm'} onSave={submitAlarm}>
       <ErrorText message={saveError} />
-      <FieldGroup>
+      <RowGroup>
         <FieldRow label="Time" detail={ringTime ? formatTimeUntilRing(ringTime, now) : undefined}>
           <DateTimeInput
             label="Time"
@@ -66,7 +66,7 @@ export function AlarmSheet({ alarm }: { alarm?: Alarm }): ReactNode {
             onChange={(value) => updateFields({ time: getTimeOfDay(value) })}
           />
         </FieldRow>
-      </FieldGroup>
+      </RowGroup>
       <FieldSection title={`Repeat: ${formatRepeatDays(fields.repeatDays, locale)}`}>
         <RepeatDayPicker
           repeatDays={fields.repeatDays}
@@ -81,7 +81,7 @@ export function AlarmSheet({ alarm }: { alarm?: Alarm }): ReactNode {
         error={labelError}
         onChangeText={(label) => updateFields({ label })}
       />
-      <FieldGroup title="Sound">
+      <RowGroup title="Sound">
         {SOUND_IDS.map((soundId) => (
           <ChoiceRow
             key={soundId}
@@ -96,7 +96,7 @@ export function AlarmSheet({ alarm }: { alarm?: Alarm }): ReactNode {
             }}
           />
         ))}
-      </FieldGroup>
+      </RowGroup>
       {alarm ? (
         <Button
           label="Delete alarm"

@@ -8,7 +8,7 @@ import { useLocale } from '../../hooks/settings/useLocale';
 import { useNow } from '../../hooks/time/useNow';
 import { isRepeatingAlarm, listOccurrences, type StoredAlarm } from '../../lib/clock/alarm';
 import { getAlarmTitle } from '../../lib/clock/alerts';
-import { createDayRange, getCalendarDate, listDays, parseCalendarDate } from '../../lib/time/calendarDate';
+import { createDayRange, getCalendarDate, listDays, getDayStart } from '../../lib/time/calendarDate';
 import { formatDate, formatShortTime } from '../../lib/time/format';
 import { getTintColor } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -52,7 +52,7 @@ export function AlarmWeekCard({ alarms }: { alarms: StoredAlarm[] }): ReactNode 
               style={[isLandscape ? styles.dayColumn : styles.dayRow, { borderColor: colors.hairline }]}
             >
               <Text weight="semibold" align={align} style={styles.dayName}>
-                {dayIndex === 0 ? 'Today' : formatDate(parseCalendarDate(day), 'shortWeekday', locale)}
+                {dayIndex === 0 ? 'Today' : formatDate(getDayStart(day), 'shortWeekday', locale)}
               </Text>
               {dayRings.slice(0, MAX_DAILY_RING_COUNT).map(({ alarm, time }) => (
                 <View

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { Divider } from '../../components/RowGroup';
 import { StateCard } from '../../components/StateCard';
 import { Text } from '../../components/Text';
 import { formatStopwatchTime } from '../../lib/clock/clockFormat';

@@ -8,10 +8,10 @@ import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
 import { CitySearchSheet } from '../../components/cities/CitySearchSheet';
 import { ClockFace } from '../../components/clock/ClockFace';
-import { FieldGroup } from '../../components/FieldGroup';
 import { ActionRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
 import { ReorderableList } from '../../components/ReorderableList';
+import { RowGroup } from '../../components/RowGroup';
 import { StateCard } from '../../components/StateCard';
 import { useSaveCity, useSavedCities, useSavedCityEdits } from '../../hooks/cities/useSavedCities';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
@@ -48,7 +48,7 @@ export function WorldTab(): ReactNode {
         </Card>
       )}
       <ScrollView showsVerticalScrollIndicator={false} style={styles.filling}>
-        <FieldGroup footer="These cities also appear in Weather.">
+        <RowGroup footer="These cities also appear in Weather.">
           <ReorderableList
             items={cities}
             rowHeight={isPhone ? 76 * fontScale : 112}
@@ -63,7 +63,7 @@ export function WorldTab(): ReactNode {
             leading={<Icon name="plus" color="accent" />}
             onPress={openCitySearch}
           />
-        </FieldGroup>
+        </RowGroup>
       </ScrollView>
     </View>
   );

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { CameraGrid } from './cameras/CameraGrid';
-import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { ActionRow } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
+import { RowGroup, FieldSection } from '../../components/RowGroup';
 import { StateMessage } from '../../components/StateCard';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useAccessoryMap } from '../../hooks/home/useAccessories';
@@ -50,7 +50,7 @@ export function CameraAlertsSection(): ReactNode {
     );
   return (
     <>
-      <FieldGroup
+      <RowGroup
         title="Wake the screen for"
         footer="An alert chimes and shows the camera for a minute, in every profile. Sconce must be open to receive it."
       >
@@ -76,7 +76,7 @@ export function CameraAlertsSection(): ReactNode {
             onPress={resolveAccess}
           />
         ) : null}
-      </FieldGroup>
+      </RowGroup>
       <CameraPreviews />
     </>
   );

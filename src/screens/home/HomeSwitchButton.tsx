@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow } from '../../components/FieldRow';
 import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { useHomes } from '../../hooks/home/useHomes';
 import { useUpdateHomeSettings } from '../../hooks/home/useHomeSettings';
@@ -18,7 +18,7 @@ function HomeSwitchSheet(): ReactNode {
   };
   return (
     <Sheet title="Switch home">
-      <FieldGroup footer="Doorbell and camera alerts come from every home.">
+      <RowGroup footer="Doorbell and camera alerts come from every home.">
         {homes.map(({ id, name }) => (
           <ChoiceRow
             key={id}
@@ -27,7 +27,7 @@ function HomeSwitchSheet(): ReactNode {
             onPress={() => selectHome(id)}
           />
         ))}
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }

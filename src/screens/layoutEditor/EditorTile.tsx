@@ -84,12 +84,7 @@ export function EditorTile({
     >
       <GestureDetector gesture={Gesture.Race(moveGesture, tapGesture)}>
         <View
-          accessible
-          role="button"
-          aria-label={`${title}, ${w} by ${h}, column ${x + 1}, row ${y + 1}`}
-          accessibilityHint="Opens options for position, size and removal"
-          accessibilityActions={[{ name: 'activate' }]}
-          onAccessibilityAction={openOptions}
+          collapsable={false}
           style={[
             styles.body,
             isDragged ? styles.lifted : null,
@@ -101,6 +96,15 @@ export function EditorTile({
           ) : (
             <WidgetPreview type={type} config={config} width={width} height={height} />
           )}
+          <View
+            accessible
+            role="button"
+            aria-label={`${title}, ${w} by ${h}, column ${x + 1}, row ${y + 1}`}
+            accessibilityHint="Opens options for position, size and removal"
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={openOptions}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       </GestureDetector>
       <GestureDetector gesture={resizeGesture}>

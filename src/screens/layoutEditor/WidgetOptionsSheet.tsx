@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import type { LayoutDraft } from './layoutDraft';
 import { Button } from '../../components/Button';
-import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { useCloseSheet } from '../../hooks/ui/useSheets';
 import type { Point } from '../../lib/geometry';
@@ -60,7 +60,7 @@ export function WidgetOptionsSheet({ draft, widgetId }: WidgetOptionsSheetProps)
       {applyConfig(placement.config).renderOptions((config) =>
         draft.applyEdit((current) => configureWidget(current, widgetId, config)),
       )}
-      <FieldGroup title="Position and size">
+      <RowGroup title="Position and size">
         <FieldRow label="Move">
           {renderStepButton('Move left', 'arrow-left', 'move', { x: -1, y: 0 })}
           {renderStepButton('Move up', 'arrow-up', 'move', { x: 0, y: -1 })}
@@ -75,7 +75,7 @@ export function WidgetOptionsSheet({ draft, widgetId }: WidgetOptionsSheetProps)
           {renderStepButton('Shorter', 'minus', 'resize', { x: 0, y: -1 })}
           {renderStepButton('Taller', 'plus', 'resize', { x: 0, y: 1 })}
         </FieldRow>
-      </FieldGroup>
+      </RowGroup>
       <Button label="Remove widget" icon="trash-can-outline" variant="destructive" onPress={deleteWidget} />
     </Sheet>
   );

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PAGE_REGISTRY } from './pageRegistry';
-import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { PageId } from '../../lib/pages/pageIds';
 import { SCHEME_COLORS } from '../../theme/palettes';
@@ -21,7 +20,7 @@ export function PageIndicator({ pageIds, selectedIndex, onSelect }: PageIndicato
   const { safePadding } = useScreenLayout();
   const selectedPageId = pageIds[selectedIndex];
   if (!selectedPageId || pageIds.length === 1) return null;
-  const { text, inverse } = PAGE_REGISTRY[selectedPageId].isDark ? SCHEME_COLORS.dark : colors;
+  const backgroundColor = PAGE_REGISTRY[selectedPageId].isDark ? SCHEME_COLORS.dark.text : colors.text;
 
   return (
     <View role="tablist" style={[styles.indicator, { bottom: safePadding.paddingBottom }]}>
@@ -34,13 +33,9 @@ export function PageIndicator({ pageIds, selectedIndex, onSelect }: PageIndicato
           style={styles.target}
           onPress={() => onSelect(pageId)}
         >
-          <View style={[styles.pill, pageId === selectedPageId ? { backgroundColor: text } : styles.dimmed]}>
-            <Icon
-              name={PAGE_REGISTRY[pageId].icon}
-              size={16}
-              tint={pageId === selectedPageId ? inverse : text}
-            />
-          </View>
+          <View
+            style={[styles.dot, pageId === selectedPageId ? styles.selectedDot : null, { backgroundColor }]}
+          />
         </Touchable>
       ))}
     </View>
@@ -64,6 +59,6 @@ const styles = StyleSheet.create({
     height: TOUCH_TARGET_SIZE,
     paddingTop: TOUCH_TARGET_SIZE - PAGE_FOOTER_HEIGHT,
   },
-  pill: { alignItems: 'center', justifyContent: 'center', width: 38, height: 22, borderRadius: RADIUS.pill },
-  dimmed: { opacity: 0.55 },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill, opacity: 0.32 },
+  selectedDot: { width: 26, opacity: 0.95 },
 });

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { FieldGroup } from '../../components/FieldGroup';
 import { SlideIntervalRow } from '../../components/photos/settingRows';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 
 export function IntervalSheet(): ReactNode {
   return (
     <Sheet title="Slideshow speed">
-      <FieldGroup footer="For the photo frame, the screensaver and the Photos widget.">
+      <RowGroup footer="For the photo frame, the screensaver and the Photos widget.">
         <SlideIntervalRow />
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }

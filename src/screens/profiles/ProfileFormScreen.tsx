@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { FieldSection } from '../../components/FieldGroup';
 import { FormScrollView } from '../../components/FormScrollView';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
+import { FieldSection } from '../../components/RowGroup';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { SwatchPicker } from '../../components/SwatchPicker';
 import { TextField } from '../../components/TextField';

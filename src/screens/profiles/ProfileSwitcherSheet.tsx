@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldGroup } from '../../components/FieldGroup';
 import { DisclosureRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
 import { IconDisc } from '../../components/IconDisc';
 import { useChildLockGuard, usePinGuard } from '../../components/pin/usePinGuards';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -121,7 +121,7 @@ export function ProfileSwitcherSheet(): ReactNode {
           <IconDisc icon="plus" size={AVATAR_SIZE} />
         </AvatarChoice>
       </View>
-      <FieldGroup>
+      <RowGroup>
         <DisclosureRow
           label="Edit Today"
           leading={<IconDisc icon="view-dashboard-edit" fill="blue" />}
@@ -132,7 +132,7 @@ export function ProfileSwitcherSheet(): ReactNode {
           leading={<IconDisc icon="cog" fill="neutral" />}
           onPress={openSettings}
         />
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }

@@ -12,6 +12,7 @@ import { useCookingPosition } from '../../hooks/recipes/useCookingPositions';
 import { getAttribution } from '../../lib/recipes/attribution';
 import type { Recipe } from '../../lib/recipes/recipe';
 import { formatScale, type RecipeScale } from '../../lib/recipes/scaleIngredients';
+import { joinDetails } from '../../lib/text';
 import { CARD_PADDING, SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
@@ -37,7 +38,7 @@ function SummaryCard({ recipe, scale }: { recipe: Recipe; scale: RecipeScale }):
         </Text>
         <Text variant={isPhone ? 'heading' : 'title'}>{title}</Text>
         <Text variant="detail" color="muted">
-          {facts.filter(Boolean).join(' · ')}
+          {joinDetails(...facts)}
         </Text>
       </View>
     </Card>

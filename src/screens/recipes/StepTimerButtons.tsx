@@ -6,7 +6,7 @@ import { NewTimerSheet } from '../../components/clock/NewTimerSheet';
 import { TimerListSheet } from '../../components/clock/TimerListSheet';
 import type { CookingControls } from '../../hooks/recipes/useCookingControls';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
-import { formatDuration } from '../../lib/clock/clockFormat';
+import { describeDuration } from '../../lib/clock/clockFormat';
 import { SPACING } from '../../theme/tokens';
 import { useScreenLayout } from '../../theme/useScreenLayout';
 
@@ -24,8 +24,8 @@ export function StepTimerButtons({ controls }: { controls: CookingControls }): R
           icon={timer ? 'timer-sand' : 'timer-outline'}
           label={
             timer
-              ? `${formatDuration(durationSec)} timer ${timer.state}`
-              : `Start ${formatDuration(durationSec)} timer`
+              ? `${describeDuration(durationSec)} timer ${timer.state}`
+              : `Start ${describeDuration(durationSec)} timer`
           }
           variant={timer ? 'primary' : 'tinted'}
           onPress={() => (timer ? openSheet(<TimerListSheet />) : startStepTimer(durationSec))}

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import appConfig from '../../../app.json';
 import appIcon from '../../../assets/icon.png';
-import { FieldGroup } from '../../components/FieldGroup';
 import { DisclosureRow, FieldRow } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
+import { RowGroup } from '../../components/RowGroup';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { WebLink } from '../../components/WebLink';
@@ -21,14 +21,14 @@ function PrivacySheet(): ReactNode {
         Sconce has no account, ads, tracking or server of its own. Your profiles, notes and settings are
         stored on this device.
       </Text>
-      <FieldGroup
+      <RowGroup
         title="Everything that leaves this device"
         footer="Like any website, these services can see your internet address."
       >
         {DATA_RECIPIENTS.map(({ name, disclosure }) => (
           <FieldRow key={name} label={name} detail={disclosure} />
         ))}
-      </FieldGroup>
+      </RowGroup>
     </Sheet>
   );
 }
@@ -37,7 +37,7 @@ export function AboutSection(): ReactNode {
   const openSheet = useOpenSheet();
   return (
     <>
-      <FieldGroup title="This app">
+      <RowGroup title="This app">
         <FieldRow
           label={appConfig.expo.name}
           value={`Version ${appConfig.expo.version}`}
@@ -49,14 +49,14 @@ export function AboutSection(): ReactNode {
           leading={<IconDisc icon="shield-lock" fill="green" />}
           onPress={() => openSheet(<PrivacySheet />)}
         />
-      </FieldGroup>
-      <FieldGroup title="Data credits">
+      </RowGroup>
+      <RowGroup title="Data credits">
         {DATA_CREDITS.map((credit) => (
           <View key={credit.url} style={styles.credit}>
             <WebLink {...credit} color="text" />
           </View>
         ))}
-      </FieldGroup>
+      </RowGroup>
     </>
   );
 }

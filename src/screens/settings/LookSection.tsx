@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ThemePicker } from './ThemePicker';
-import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { AlbumRow } from '../../components/photos/settingRows';
+import { RowGroup, FieldSection } from '../../components/RowGroup';
 import { SliderRow } from '../../components/SliderRow';
 import { SwatchPicker } from '../../components/SwatchPicker';
 import { ToggleRow } from '../../components/ToggleRow';
@@ -32,11 +32,11 @@ export function LookSection(): ReactNode {
         />
       </FieldSection>
       {background === 'photo' ? (
-        <FieldGroup footer="The album’s newest photo is your background. The screensaver and the Photos widget use the same album.">
+        <RowGroup footer="The album’s newest photo is your background. The screensaver and the Photos widget use the same album.">
           <AlbumRow />
-        </FieldGroup>
+        </RowGroup>
       ) : null}
-      <FieldGroup footer={`This look belongs to ${profile.name}. Each person can choose their own.`}>
+      <RowGroup footer={`This look belongs to ${profile.name}. Each person can choose their own.`}>
         <View style={styles.accentRow}>
           <FieldRow label="Accent colour" />
           <View style={styles.swatches}>
@@ -63,7 +63,7 @@ export function LookSection(): ReactNode {
           isOn={uses24HourClock}
           onChange={(isOn) => updateSettings({ uses24HourClock: isOn })}
         />
-      </FieldGroup>
+      </RowGroup>
     </>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ScreensaverPreview } from './ScreensaverPreview';
 import { DateTimeInput } from '../../components/DateTimeInput';
-import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
+import { RowGroup, FieldSection } from '../../components/RowGroup';
 import { SliderRow } from '../../components/SliderRow';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
@@ -42,7 +42,7 @@ export function NightSection(): ReactNode {
           <DimOverlay />
         </ScreensaverPreview>
       </FieldSection>
-      <FieldGroup title="Dim at night" footer={footer}>
+      <RowGroup title="Dim at night" footer={footer}>
         {renderTimeRow('From', 'dimStart')}
         {renderTimeRow('Until', 'dimEnd')}
         <SliderRow
@@ -58,7 +58,7 @@ export function NightSection(): ReactNode {
           isOn={settings.hasNightClock}
           onChange={(hasNightClock) => updateSettings({ hasNightClock })}
         />
-      </FieldGroup>
+      </RowGroup>
     </>
   );
 }

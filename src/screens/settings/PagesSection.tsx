@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { FieldGroup } from '../../components/FieldGroup';
 import { FIELD_ROW_HEIGHT } from '../../components/FieldRow';
 import { IconDisc } from '../../components/IconDisc';
 import { ReorderableList } from '../../components/ReorderableList';
+import { RowGroup } from '../../components/RowGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useEnabledPageIds, useSetPageEnabled } from '../../hooks/pages/usePages';
 import { useActiveProfile, useUpdateActiveProfile } from '../../hooks/profiles/useActiveProfile';
@@ -34,7 +34,7 @@ export function PagesSection(): ReactNode {
   };
 
   return (
-    <FieldGroup title="Your pages" footer="Drag a handle to change the order. One page always stays on.">
+    <RowGroup title="Your pages" footer="Drag a handle to change the order. One page always stays on.">
       <ReorderableList
         items={pageIds}
         rowHeight={FIELD_ROW_HEIGHT}
@@ -45,6 +45,6 @@ export function PagesSection(): ReactNode {
           updateProfile({ enabledPages, pageOrder: moveItem(pageIds, fromIndex, toIndex) })
         }
       />
-    </FieldGroup>
+    </RowGroup>
   );
 }

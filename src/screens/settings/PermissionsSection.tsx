@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { Button, type ButtonProps } from '../../components/Button';
-import { FieldGroup } from '../../components/FieldGroup';
 import { FieldRow } from '../../components/FieldRow';
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
 import { PERMISSION_DESCRIPTIONS } from '../../components/permissions/permissionDescriptions';
+import { RowGroup } from '../../components/RowGroup';
 import { useAccessStatus, useResolveAccess } from '../../hooks/permissions/usePermissions';
 import {
   hasAccess,
@@ -53,10 +53,10 @@ function PermissionRow({ name }: { name: PermissionName }): ReactNode {
 
 export function PermissionsSection(): ReactNode {
   return (
-    <FieldGroup title="Access" footer="Every permission is optional. The rest of Sconce works without it.">
+    <RowGroup title="Access" footer="Every permission is optional. The rest of Sconce works without it.">
       {PERMISSION_NAMES.map((name) => (
         <PermissionRow key={name} name={name} />
       ))}
-    </FieldGroup>
+    </RowGroup>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { FieldGroup } from '../../components/FieldGroup';
 import { ActionRow, DisclosureRow } from '../../components/FieldRow';
 import { PinSetup } from '../../components/pin/PinSetup';
 import { useChildLockGuard, usePinGuard } from '../../components/pin/usePinGuards';
 import { ProfileAvatar } from '../../components/profiles/ProfileAvatar';
+import { RowGroup } from '../../components/RowGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useHasChildLock, usePinLock } from '../../hooks/pin/usePinLock';
 import { useActiveProfile } from '../../hooks/profiles/useActiveProfile';
@@ -24,7 +24,7 @@ function PeopleGroup(): ReactNode {
   const profiles = useProfiles();
   const requirePin = usePinGuard();
   return (
-    <FieldGroup
+    <RowGroup
       title="People"
       footer="The shared profile is open to everyone. Each person sets their PIN here, from their own profile."
     >
@@ -39,7 +39,7 @@ function PeopleGroup(): ReactNode {
           }
         />
       ))}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 
@@ -49,7 +49,7 @@ function PersonalProfileGroup({ profile }: { profile: Profile }): ReactNode {
   const deleteProfile = useDeleteProfile();
   const openSheet = useOpenSheet();
   return (
-    <FieldGroup
+    <RowGroup
       title="Your profile"
       footer="A forgotten PIN can’t be recovered. The device’s owner can only erase the profile."
     >
@@ -68,7 +68,7 @@ function PersonalProfileGroup({ profile }: { profile: Profile }): ReactNode {
         labelColor="attention"
         onPress={() => requirePin(profile, () => void deleteProfile(profile))}
       />
-    </FieldGroup>
+    </RowGroup>
   );
 }
 
@@ -79,7 +79,7 @@ function ChildLockGroup(): ReactNode {
   const openSheet = useOpenSheet();
   const chooseCode = (): void => requireChildLock(() => openSheet(<PinSetup profile={null} />));
   return (
-    <FieldGroup
+    <RowGroup
       title="This display"
       footer="Asks for a four-digit code before Settings, editing Today, changing events and unlocking doors."
     >
@@ -89,7 +89,7 @@ function ChildLockGroup(): ReactNode {
         onChange={(isOn) => (isOn ? chooseCode() : requireChildLock(() => void childLock.removePin()))}
       />
       {hasChildLock ? <DisclosureRow label="Change code" onPress={chooseCode} /> : null}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

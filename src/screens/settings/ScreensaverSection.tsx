@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { PreviewOption } from './PreviewOption';
 import { ScreensaverPreview } from './ScreensaverPreview';
-import { FieldGroup, FieldSection } from '../../components/FieldGroup';
 import { AlbumRow, SlideIntervalRow } from '../../components/photos/settingRows';
+import { RowGroup, FieldSection } from '../../components/RowGroup';
 import { SliderRow } from '../../components/SliderRow';
 import { useScreenSettings, useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 import { IDLE_MIN_RANGE } from '../../lib/settings/screenSettings';
@@ -34,15 +34,15 @@ export function ScreensaverSection(): ReactNode {
         </View>
       </FieldSection>
       {saverType === 'photos' ? (
-        <FieldGroup
+        <RowGroup
           title="Slideshow"
           footer="Until you choose an album with photos in it, the clock shows instead."
         >
           <AlbumRow />
           <SlideIntervalRow />
-        </FieldGroup>
+        </RowGroup>
       ) : null}
-      <FieldGroup title="Timing" footer="A profile with a PIN locks when its screensaver starts.">
+      <RowGroup title="Timing" footer="A profile with a PIN locks when its screensaver starts.">
         <SliderRow
           label="Start after"
           {...IDLE_MIN_RANGE}
@@ -50,7 +50,7 @@ export function ScreensaverSection(): ReactNode {
           formatValue={(minutes) => `${minutes} min`}
           onChange={(minutes) => updateSettings({ idleMin: minutes })}
         />
-      </FieldGroup>
+      </RowGroup>
     </>
   );
 }

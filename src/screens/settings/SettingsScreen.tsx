@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SECTION_REGISTRY } from './sectionRegistry';
 import { Card } from '../../components/Card';
-import { FieldGroup } from '../../components/FieldGroup';
 import { DisclosureRow } from '../../components/FieldRow';
 import { FormScrollView } from '../../components/FormScrollView';
 import { IconDisc } from '../../components/IconDisc';
+import { RowGroup } from '../../components/RowGroup';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -90,7 +90,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
   return (
     <ScreenFrame title="Settings" onClose={() => navigation.goBack()}>
       <FormScrollView>
-        <FieldGroup>
+        <RowGroup>
           {SECTIONS.map(({ id, title, icon, fill }) => (
             <DisclosureRow
               key={id}
@@ -99,7 +99,7 @@ export function SettingsScreen({ navigation, route }: ScreenProps<'Settings'>): 
               onPress={() => navigation.push('Settings', { sectionId: id })}
             />
           ))}
-        </FieldGroup>
+        </RowGroup>
       </FormScrollView>
     </ScreenFrame>
   );

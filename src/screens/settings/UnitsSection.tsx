@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { SavedCityList } from '../../components/cities/SavedCityList';
-import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow } from '../../components/FieldRow';
+import { RowGroup } from '../../components/RowGroup';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useUpdateScreenSettings } from '../../hooks/settings/useScreenSettings';
 
@@ -11,7 +11,7 @@ export function UnitsSection(): ReactNode {
   const updateSettings = useUpdateScreenSettings();
   return (
     <>
-      <FieldGroup title="Units">
+      <RowGroup title="Units">
         <ChoiceRow
           label="Metric"
           detail="°C, km/h and millimetres"
@@ -24,7 +24,7 @@ export function UnitsSection(): ReactNode {
           isSelected={units === 'imperial'}
           onPress={() => updateSettings({ units: 'imperial' })}
         />
-      </FieldGroup>
+      </RowGroup>
       <SavedCityList />
     </>
   );

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { ALERT_COLORS } from '../../components/weather/weatherColors';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
 import type { AvailableForecast } from '../../hooks/weather/useForecast';
+import { joinDetails } from '../../lib/text';
 import { isSevereAlert } from '../../lib/weather/alerts';
 import type { CityConfig } from '../../lib/weather/locations';
 import type { WeatherCache } from '../../lib/weather/weatherCache';
@@ -43,13 +44,11 @@ export function AlertBanner({ city, forecast, isStale }: AvailableForecast & Cit
   const status = isStale && forecast.alertStatus === 'checked' ? 'failed' : forecast.alertStatus;
   if (!alert) return <AlertStatusLine status={status} />;
 
-  const detail = [
+  const detail = joinDetails(
     alert.issuer === null ? 'From the forecast' : null,
     otherAlerts.length > 0 ? `${otherAlerts.length} more` : null,
     status === 'failed' ? 'Couldn’t check for updates' : null,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const openDetails = (): void =>
     openSheet(
       <ForecastSheet

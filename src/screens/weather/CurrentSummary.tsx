@@ -9,6 +9,7 @@ import { useTimeSelector } from '../../hooks/time/useNow';
 import type { AvailableForecast } from '../../hooks/weather/useForecast';
 import { useLocalDate } from '../../hooks/weather/useForecastSelectors';
 import { formatTemperature } from '../../lib/temperature';
+import { joinDetails } from '../../lib/text';
 import { getCondition } from '../../lib/weather/conditions';
 import { selectDaysFrom } from '../../lib/weather/forecastSelectors';
 import { formatHighAndLow } from '../../lib/weather/measurements';
@@ -47,7 +48,7 @@ export function CurrentSummary({
       <Text variant={isPhone ? 'heading' : 'title'} weight="medium">
         {getCondition(weatherCode).label}
       </Text>
-      <Text>{details.filter(Boolean).join(' · ')}</Text>
+      <Text>{joinDetails(...details)}</Text>
       {outlook ? <Text>{outlook}</Text> : null}
       {isStale ? <StaleLabel fetchedAt={forecast.fetchedAt} /> : null}
     </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DayDetails } from './DayDetails';
 import { ForecastSheet } from './ForecastSheet';
 import { SkyCard } from './SkyCard';
-import { Divider } from '../../components/FieldGroup';
+import { Divider } from '../../components/RowGroup';
 import { Touchable } from '../../components/Touchable';
 import { DayRange } from '../../components/weather/DayRange';
 import { useLocale } from '../../hooks/settings/useLocale';

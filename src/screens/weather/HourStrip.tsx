@@ -9,7 +9,7 @@ import { useLocale } from '../../hooks/settings/useLocale';
 import { formatTemperature } from '../../lib/temperature';
 import { convertToTimeZone, formatHour, formatTime } from '../../lib/time/format';
 import { getCondition } from '../../lib/weather/conditions';
-import type { ForecastHour } from '../../lib/weather/forecast';
+import type { HourlyReading } from '../../lib/weather/forecast';
 import { formatNotableChance } from '../../lib/weather/measurements';
 import { createTemperatureScale, getScaleFraction } from '../../lib/weather/temperatureScale';
 import { WHITE } from '../../theme/palettes';
@@ -21,7 +21,7 @@ const CURVE_HEIGHT = 48;
 const POINT_RADIUS = 4;
 
 interface HourStripProps {
-  hours: ForecastHour[];
+  hours: HourlyReading[];
   timeZone: string;
   /** Labels the first hour "Now". */
   startsNow?: boolean;

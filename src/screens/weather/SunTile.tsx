@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { ReadingTile } from './ReadingTile';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { convertToTimeZone, formatShortTime, getClockParts, type TimeFormat } from '../../lib/time/format';
-import type { ForecastDay } from '../../lib/weather/forecast';
+import type { DailyReading } from '../../lib/weather/forecast';
 import { MISSING_READING, type Reading } from '../../lib/weather/measurements';
 
 function describeSunset(
-  { sunrise, sunset, polarPeriod }: ForecastDay,
+  { sunrise, sunset, polarPeriod }: DailyReading,
   timeZone: string,
   format: TimeFormat,
 ): Reading {
@@ -22,7 +22,7 @@ function describeSunset(
   };
 }
 
-export function SunTile({ day, timeZone }: { day: ForecastDay; timeZone: string }): ReactNode {
+export function SunTile({ day, timeZone }: { day: DailyReading; timeZone: string }): ReactNode {
   const locale = useLocale();
   return <ReadingTile icon="weather-sunset" title="Sunset" {...describeSunset(day, timeZone, locale)} />;
 }

@@ -1,6 +1,7 @@
 import { listRingingAlerts, redactAlarmLabels, type ClockRecords } from '../../lib/clock/alerts';
 import { isPastTrigger, planNotifications } from '../../lib/clock/notificationPlan';
 import { MINUTE_MS } from '../../lib/time/durations';
+import { createSerialQueue } from '../../services/serialQueue';
 import type { Services } from '../../services/Services';
 import { applyTimeout } from '../../services/timeout';
 import type { Stores } from '../stores';
@@ -16,7 +17,7 @@ export function startNotificationReconciler(
 ): () => void {
   // After a force stop Android lists notifications that it will not deliver, so only these are trusted.
   const scheduledIds = new Set<string>();
-  let passQueue = Promise.resolve();
+  const runSerially = createSerialQueue();
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let hasFailed = false;
   let isStopped = false;
@@ -63,7 +64,7 @@ export function startNotificationReconciler(
   }
 
   function enqueuePass(): void {
-    passQueue = passQueue.then(runPass);
+    void runSerially(runPass);
   }
 
   const subscriptions = [alarms.state, profiles.state, timers.state, lifecycle].map((source) =>

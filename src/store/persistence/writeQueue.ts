@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { MINUTE_MS, SECOND_MS } from '../../lib/time/durations';
+import { createSerialQueue } from '../../services/serialQueue';
 
 const INITIAL_RETRY_DELAY_MS = 2 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = MINUTE_MS;
@@ -20,7 +21,7 @@ export interface WriteQueue {
 export function createWriteQueue(): WriteQueue {
   const status = createStore(() => ({ hasFailedWrite: false }));
   const pendingWrites = new Map<string, Write>();
-  let lastFlush = Promise.resolve<string[]>([]);
+  const runSerially = createSerialQueue();
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
 
@@ -48,8 +49,7 @@ export function createWriteQueue(): WriteQueue {
   }
 
   function flushWrites(): Promise<string[]> {
-    lastFlush = lastFlush.then(runPendingWrites);
-    return lastFlush;
+    return runSerially(runPendingWrites);
   }
 
   function cancelRetry(): void {

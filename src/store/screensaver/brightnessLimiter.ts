@@ -1,4 +1,5 @@
 import type { BrightnessService } from '../../services/brightness';
+import { createSerialQueue } from '../../services/serialQueue';
 import type { Stores } from '../stores';
 
 /**
@@ -9,7 +10,7 @@ export function createBrightnessLimiter(
   brightness: BrightnessService,
   { userBrightness }: Stores,
 ): (limit: number | null) => void {
-  let lastChange = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   async function applyLimit(limit: number | null): Promise<void> {
     const [saved] = userBrightness.getRecords();
@@ -25,6 +26,6 @@ export function createBrightnessLimiter(
 
   return (limit) => {
     // Changes run in sequence, so none reads a level that another has set. After a failure the overlay still dims.
-    lastChange = lastChange.then(() => applyLimit(limit)).catch(() => undefined);
+    void runSerially(() => applyLimit(limit));
   };
 }

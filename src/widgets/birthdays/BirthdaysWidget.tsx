@@ -13,7 +13,7 @@ import { useLocale } from '../../hooks/settings/useLocale';
 import { useToday } from '../../hooks/time/useToday';
 import { ACCENT_NAMES } from '../../lib/appearance/appearance';
 import { listUpcomingBirthdays, type NextBirthday } from '../../lib/birthdays/birthday';
-import { parseCalendarDate } from '../../lib/time/calendarDate';
+import { getDayStart } from '../../lib/time/calendarDate';
 import { formatDate, formatRelativeDay, type TimeFormat } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
@@ -39,7 +39,7 @@ function BirthdaysWidget({ size }: WidgetProps): ReactNode {
   const result = useBirthdays();
   const locale = useLocale();
   const { fontScale } = useTheme();
-  const today = parseCalendarDate(useToday());
+  const today = getDayStart(useToday());
   if (!result.data) return <WidgetPlaceholder size={size} result={result} subject="contacts" />;
 
   const rowHeight = 50 * fontScale;

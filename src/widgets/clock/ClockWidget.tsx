@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { ClockFace } from '../../components/clock/ClockFace';
-import { FieldGroup } from '../../components/FieldGroup';
+import { RowGroup } from '../../components/RowGroup';
 import { ToggleRow } from '../../components/ToggleRow';
 import { defineWidget, type WidgetOptionsProps, type WidgetProps } from '../defineWidget';
 
@@ -28,9 +28,9 @@ function ClockWidget({ config, size }: WidgetProps<ClockConfig>): ReactNode {
 
 function ClockOptions({ config, onChange }: WidgetOptionsProps<ClockConfig>): ReactNode {
   return (
-    <FieldGroup>
+    <RowGroup>
       <ToggleRow label="Show the date" isOn={config.hasDate} onChange={(hasDate) => onChange({ hasDate })} />
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

@@ -6,18 +6,19 @@ import { EventSummary } from '../../components/calendar/EventSummary';
 import { TRAVEL_MODE_DESCRIPTIONS } from '../../components/calendar/travelModes';
 import { Card } from '../../components/Card';
 import { CardLabel } from '../../components/CardLabel';
-import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
+import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { useLeaveTime, type Departure } from '../../hooks/calendar/useLeaveTime';
 import { useResolveAccess } from '../../hooks/permissions/usePermissions';
 import { useLocale } from '../../hooks/settings/useLocale';
 import { useNow } from '../../hooks/time/useNow';
-import { describeDay, joinDetails } from '../../lib/calendar/descriptions';
+import { describeDay } from '../../lib/calendar/descriptions';
 import { getDisplayTitle } from '../../lib/calendar/event';
-import { leaveTimeConfigSchema, TRAVEL_MODES } from '../../lib/calendar/leaveTime';
+import { leaveTimeConfigSchema, TRAVEL_MODE_IDS } from '../../lib/calendar/leaveTime';
 import type { Size } from '../../lib/geometry';
+import { joinDetails } from '../../lib/text';
 import { getCalendarDate } from '../../lib/time/calendarDate';
 import { MINUTE_MS } from '../../lib/time/durations';
 import { getClockParts } from '../../lib/time/format';
@@ -103,8 +104,8 @@ function LeaveTimeWidget({ config, size }: WidgetProps<LeaveTimeConfig>): ReactN
 
 function LeaveTimeOptions({ config, onChange }: WidgetOptionsProps<LeaveTimeConfig>): ReactNode {
   return (
-    <FieldGroup title="Travel by">
-      {TRAVEL_MODES.map((travelMode) => {
+    <RowGroup title="Travel by">
+      {TRAVEL_MODE_IDS.map((travelMode) => {
         const { label, icon } = TRAVEL_MODE_DESCRIPTIONS[travelMode];
         return (
           <ChoiceRow
@@ -116,7 +117,7 @@ function LeaveTimeOptions({ config, onChange }: WidgetOptionsProps<LeaveTimeConf
           />
         );
       })}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

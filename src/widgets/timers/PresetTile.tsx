@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useStartTimer } from '../../hooks/clock/useTimers';
 import { useShowToast } from '../../hooks/ui/useShowToast';
-import { formatDuration } from '../../lib/clock/clockFormat';
+import { describeDuration } from '../../lib/clock/clockFormat';
 import type { Size } from '../../lib/geometry';
 import { clampNumber } from '../../lib/math';
 import { useTheme } from '../../theme/ThemeProvider';
@@ -23,7 +23,7 @@ export function PresetTile({ durationSec, size }: { durationSec: number; size: S
 
   return (
     <Touchable
-      aria-label={`Start a ${formatDuration(durationSec)} timer`}
+      aria-label={`Start a ${describeDuration(durationSec)} timer`}
       style={[styles.tile, size, { backgroundColor: colors.control }]}
       onPress={startPreset}
     >

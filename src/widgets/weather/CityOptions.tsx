@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { CitySearchSheet } from '../../components/cities/CitySearchSheet';
-import { FieldGroup } from '../../components/FieldGroup';
 import { ChoiceRow, DisclosureRow } from '../../components/FieldRow';
 import { Icon } from '../../components/Icon';
+import { RowGroup } from '../../components/RowGroup';
 import { ProviderCredit } from '../../components/weather/ProviderCredit';
 import { useSaveCity, useSavedCities } from '../../hooks/cities/useSavedCities';
 import { useOpenSheet } from '../../hooks/ui/useSheets';
@@ -25,7 +25,7 @@ export function CityOptions({ config, onChange }: WidgetOptionsProps<CityConfig>
 
   return (
     <>
-      <FieldGroup title="Place">
+      <RowGroup title="Place">
         {[...citiesByKey].map(([locationKey, city]) => (
           <ChoiceRow
             key={locationKey}
@@ -40,7 +40,7 @@ export function CityOptions({ config, onChange }: WidgetOptionsProps<CityConfig>
           leading={<Icon name="magnify" color="muted" />}
           onPress={() => openSheet(<CitySearchSheet onSelect={addCity} />)}
         />
-      </FieldGroup>
+      </RowGroup>
       <ProviderCredit />
     </>
   );

@@ -9,13 +9,13 @@ import type { Size } from '../../lib/geometry';
 import { clampNumber } from '../../lib/math';
 import { formatTemperature } from '../../lib/temperature';
 import { describeDay, formatDayName } from '../../lib/weather/dayLabels';
-import type { ForecastDay } from '../../lib/weather/forecast';
+import type { DailyReading } from '../../lib/weather/forecast';
 import { useTheme } from '../../theme/ThemeProvider';
 
 const MIN_COLUMN_WIDTH = 52;
 
 interface DayColumnsProps {
-  days: ForecastDay[];
+  days: DailyReading[];
   localDate: string;
   size: Size;
 }

@@ -12,6 +12,7 @@ import { useLocale } from '../../../hooks/settings/useLocale';
 import { useTimeSelector } from '../../../hooks/time/useNow';
 import type { TrackedAccessory } from '../../../lib/home/accessory';
 import { clampNumber } from '../../../lib/math';
+import { joinDetails } from '../../../lib/text';
 import { SECOND_MS } from '../../../lib/time/durations';
 import { formatShortTime } from '../../../lib/time/format';
 import { useSession } from '../../../store/appState';
@@ -76,7 +77,7 @@ export function CameraHeader({ view, accessory, isLive }: CameraHeaderProps): Re
           <Text role="heading" variant="title" size={isPhone ? 24 : 32} numberOfLines={2}>
             {title ?? accessory?.name}
           </Text>
-          <Text numberOfLines={1}>{[homeName, ...details].filter(Boolean).join(' · ')}</Text>
+          <Text numberOfLines={1}>{joinDetails(homeName, ...details)}</Text>
         </View>
       </View>
       <View style={styles.group}>

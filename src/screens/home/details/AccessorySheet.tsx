@@ -4,10 +4,10 @@ import { ActivityIndicator } from 'react-native';
 import { ClimateControls } from './ClimateControls';
 import { EntryControls } from './EntryControls';
 import { LevelControls } from './LevelControls';
-import { FieldGroup } from '../../../components/FieldGroup';
 import { FieldRow } from '../../../components/FieldRow';
 import { AccessoryDisc } from '../../../components/home/AccessoryDisc';
 import { useSetAccessoryState } from '../../../components/home/useHomeControls';
+import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { StateMessage } from '../../../components/StateCard';
 import { ToggleRow } from '../../../components/ToggleRow';
@@ -38,7 +38,7 @@ export function AccessorySheet({ accessoryId }: { accessoryId: string }): ReactN
 
   return (
     <Sheet title={accessory.name}>
-      <FieldGroup>
+      <RowGroup>
         <FieldRow
           label={statusText}
           labelColor={tone === 'attention' ? 'attention' : 'text'}
@@ -50,7 +50,7 @@ export function AccessorySheet({ accessoryId }: { accessoryId: string }): ReactN
         {state.isOn === undefined ? null : (
           <ToggleRow label="Power" isOn={state.isOn === true} onChange={(isOn) => onChange({ isOn })} />
         )}
-      </FieldGroup>
+      </RowGroup>
       {'mode' in state ? <ClimateControls {...controlProps} /> : null}
       <LevelControls {...controlProps} />
       <EntryControls {...controlProps} />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { ControlProps } from './controlProps';
 import { ControlSlider } from './ControlSlider';
-import { FieldSection } from '../../../components/FieldGroup';
+import { FieldSection } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useLocale } from '../../../hooks/settings/useLocale';
 import {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { Entrance } from '../../../components/Entrance';
-import { FieldGroup } from '../../../components/FieldGroup';
 import { ActionRow, FIELD_ROW_HEIGHT } from '../../../components/FieldRow';
 import { Icon } from '../../../components/Icon';
+import { RowGroup } from '../../../components/RowGroup';
 import { useRunPlayerCommand } from '../../../hooks/music/usePlayer';
 import { useBackButton } from '../../../hooks/system/useBackButton';
 import { useCloseSheet } from '../../../hooks/ui/useSheets';
@@ -53,7 +53,7 @@ export function SongMenu({ song, anchor }: { song: MusicItem; anchor: Point }): 
         onAccessibilityEscape={closeMenu}
         style={[styles.menu, { left, top, backgroundColor: colors.surface }]}
       >
-        <FieldGroup>
+        <RowGroup>
           <ActionRow
             label="Play Next"
             leading={<Icon name="playlist-play" />}
@@ -64,7 +64,7 @@ export function SongMenu({ song, anchor }: { song: MusicItem; anchor: Point }): 
             leading={<Icon name="playlist-plus" />}
             onPress={() => enqueueSong('last')}
           />
-        </FieldGroup>
+        </RowGroup>
       </Entrance>
     </>
   );

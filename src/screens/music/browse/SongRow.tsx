@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Keyboard, type GestureResponderEvent } from 'react-native';
 
 import { SongMenu } from './SongMenu';
-import { Divider } from '../../../components/FieldGroup';
 import { IconButton } from '../../../components/IconButton';
+import { Divider } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { usePlayerState, useRunPlayerCommand } from '../../../hooks/music/usePlayer';
 import { useOpenSheet } from '../../../hooks/ui/useSheets';
+import { formatCountdown } from '../../../lib/clock/clockFormat';
 import { hasSameTitles, type MusicItem } from '../../../lib/music/catalog';
-import { formatTrackTime } from '../../../lib/music/descriptions';
 import { TrackRow } from '../TrackRow';
 
 interface SongRowProps {
@@ -40,7 +40,7 @@ export function SongRow({ song, songs, index }: SongRowProps): ReactNode {
       >
         {song.durationSec ? (
           <Text variant="detail" color="muted" isTabular>
-            {formatTrackTime(song.durationSec)}
+            {formatCountdown(song.durationSec)}
           </Text>
         ) : null}
         <IconButton

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DimmedText } from '../../../components/music/TrackTitles';
 import { Slider } from '../../../components/Slider';
 import { usePositionSec, useRunPlayerCommand } from '../../../hooks/music/usePlayer';
-import { formatTrackTime } from '../../../lib/music/descriptions';
+import { formatCountdown } from '../../../lib/clock/clockFormat';
 import { SPACING } from '../../../theme/tokens';
 
 export function SeekBar({ durationSec }: { durationSec: number }): ReactNode {
@@ -12,7 +12,7 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactNode {
   const positionSec = usePositionSec();
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const shownSec = draggedSec ?? positionSec;
-  const timeLeft = `−${formatTrackTime(durationSec - shownSec)}`;
+  const timeLeft = `−${formatCountdown(durationSec - shownSec)}`;
 
   const commitPosition = (targetSec: number): void => {
     runCommand((player) => player.seekToPosition(targetSec));
@@ -27,13 +27,13 @@ export function SeekBar({ durationSec }: { durationSec: number }): ReactNode {
         minimum={0}
         maximum={durationSec}
         step={1}
-        formatValue={formatTrackTime}
+        formatValue={formatCountdown}
         onChange={setDraggedSec}
         onCommit={commitPosition}
       />
       <View style={styles.times}>
         <DimmedText variant="caption" isTabular>
-          {formatTrackTime(shownSec)}
+          {formatCountdown(shownSec)}
         </DimmedText>
         <DimmedText variant="caption" isTabular>
           {timeLeft}

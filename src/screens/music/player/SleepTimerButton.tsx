@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
-import { FieldGroup } from '../../../components/FieldGroup';
 import { ChoiceRow } from '../../../components/FieldRow';
 import { IconButton } from '../../../components/IconButton';
+import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { usePlayerState } from '../../../hooks/music/usePlayer';
 import { useSleepTimer } from '../../../hooks/music/useSleepTimer';
 import { useCloseSheet, useOpenSheet } from '../../../hooks/ui/useSheets';
-import { formatTrackTime } from '../../../lib/music/descriptions';
+import { formatCountdown } from '../../../lib/clock/clockFormat';
 import { useSession } from '../../../store/appState';
 import { SLEEP_DURATIONS, type SleepDuration } from '../../../store/session/sleepTimer';
 
 function SleepTimerSheet(): ReactNode {
   const { startTimer, cancelTimer } = useSession().sleepTimer;
   const closeSheet = useCloseSheet();
-  const { duration, timeLeft } = useSleepTimer((remainingSec) => `${formatTrackTime(remainingSec)} left`);
+  const { duration, timeLeft } = useSleepTimer((remainingSec) => `${formatCountdown(remainingSec)} left`);
   const hasTrackEnd = usePlayerState((state) => Boolean(state.currentEntry?.durationSec));
 
   const selectDuration = (selection: SleepDuration | null): void => {
@@ -26,7 +26,7 @@ function SleepTimerSheet(): ReactNode {
 
   return (
     <Sheet title="Sleep timer">
-      <FieldGroup footer="The music pauses when the time is up.">
+      <RowGroup footer="The music pauses when the time is up.">
         {SLEEP_DURATIONS.map((option) => (
           <ChoiceRow
             key={option}
@@ -37,7 +37,7 @@ function SleepTimerSheet(): ReactNode {
             onPress={() => selectDuration(option)}
           />
         ))}
-      </FieldGroup>
+      </RowGroup>
       {duration ? (
         <Button label="Cancel timer" variant="destructive" onPress={() => selectDuration(null)} />
       ) : null}

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { FieldGroup } from '../../../components/FieldGroup';
 import { IconDisc } from '../../../components/IconDisc';
 import { RetryButton } from '../../../components/RetryButton';
+import { RowGroup } from '../../../components/RowGroup';
 import { Sheet } from '../../../components/Sheet';
 import { SkeletonRows } from '../../../components/Skeleton';
 import { StateMessage } from '../../../components/StateCard';
@@ -31,7 +31,7 @@ function SpeakerSwitches({ outputList }: { outputList: OutputList }): ReactNode 
   }
   if (!data) return <SkeletonRows rowCount={3} />;
   return (
-    <FieldGroup footer="Music plays on every speaker that’s switched on here.">
+    <RowGroup footer="Music plays on every speaker that’s switched on here.">
       {data.map(({ id, name, isSelected }) => (
         <ToggleRow
           key={id}
@@ -41,7 +41,7 @@ function SpeakerSwitches({ outputList }: { outputList: OutputList }): ReactNode 
           onChange={(isOn) => setOutputSelected(id, isOn)}
         />
       ))}
-    </FieldGroup>
+    </RowGroup>
   );
 }
 

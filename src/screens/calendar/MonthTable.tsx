@@ -13,7 +13,7 @@ import { describeEventCount } from '../../lib/calendar/descriptions';
 import { getDisplayTitle } from '../../lib/calendar/event';
 import { isSameMonth } from '../../lib/calendar/ranges';
 import { splitIntoChunks } from '../../lib/lists';
-import { parseCalendarDate } from '../../lib/time/calendarDate';
+import { getDayStart } from '../../lib/time/calendarDate';
 import { formatDate } from '../../lib/time/format';
 import { useTheme } from '../../theme/ThemeProvider';
 import { TOUCH_TARGET_SIZE } from '../../theme/tokens';
@@ -50,14 +50,14 @@ function EntryLines({ entries, lineCount }: { entries: DayEntry[]; lineCount: nu
   );
 }
 
-interface MonthGridProps extends DaySelectionProps {
+interface MonthTableProps extends DaySelectionProps {
   /** Whole weeks. */
   schedule: DaySchedule[];
   /** How many titles each day shows. With none, a day shows dots. */
   lineCount: number;
 }
 
-export function MonthGrid({ schedule, lineCount, selectedDay, onSelectDay }: MonthGridProps): ReactNode {
+export function MonthTable({ schedule, lineCount, selectedDay, onSelectDay }: MonthTableProps): ReactNode {
   const { colors } = useTheme();
   const locale = useLocale();
   const today = useToday();
@@ -74,7 +74,7 @@ export function MonthGrid({ schedule, lineCount, selectedDay, onSelectDay }: Mon
             align={hasTitles ? 'left' : 'center'}
             style={styles.weekday}
           >
-            {formatDate(parseCalendarDate(day), hasTitles ? 'shortWeekday' : 'narrowWeekday', locale)}
+            {formatDate(getDayStart(day), hasTitles ? 'shortWeekday' : 'narrowWeekday', locale)}
           </Text>
         ))}
       </View>
@@ -86,7 +86,7 @@ export function MonthGrid({ schedule, lineCount, selectedDay, onSelectDay }: Mon
           {week.map(({ day, entries }) => (
             <Touchable
               key={day}
-              aria-label={`${formatDate(parseCalendarDate(day), 'full', locale)}, ${describeEventCount(entries.length)}`}
+              aria-label={`${formatDate(getDayStart(day), 'full', locale)}, ${describeEventCount(entries.length)}`}
               aria-selected={day === selectedDay}
               style={hasTitles ? styles.titleCell : styles.dotCell}
               onPress={() => onSelectDay(day)}

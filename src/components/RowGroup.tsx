@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { useTheme } from '../theme/ThemeProvider';
 import { CARD_PADDING, RADIUS, SPACING } from '../theme/tokens';
 
-interface FieldGroupProps extends PropsWithChildren {
+interface RowGroupProps extends PropsWithChildren {
   title?: string;
   footer?: string;
 }
@@ -17,7 +17,7 @@ export function Divider({ inset = 0 }: { inset?: number }): ReactNode {
 }
 
 /** Any content under an uppercase title, with an optional explanation below. */
-export function FieldSection({ title, footer, children }: FieldGroupProps): ReactNode {
+export function FieldSection({ title, footer, children }: RowGroupProps): ReactNode {
   return (
     <View style={styles.section}>
       {title ? (
@@ -36,7 +36,7 @@ export function FieldSection({ title, footer, children }: FieldGroupProps): Reac
 }
 
 /** Form rows on one card, separated by hairlines. */
-export function FieldGroup({ children, ...sectionProps }: FieldGroupProps): ReactNode {
+export function RowGroup({ children, ...sectionProps }: RowGroupProps): ReactNode {
   return (
     <FieldSection {...sectionProps}>
       <Card style={styles.card}>
