@@ -13,14 +13,15 @@ import { AppStateContext, loadAppState, type AppState } from './src/store/appSta
 import { loadFonts } from './src/theme/fonts';
 import { SPLASH_COLOR } from './src/theme/palettes';
 
+// Starts before the first render. If a font fails to load, the app still opens, in the system font.
+const fontsSettled = Promise.allSettled([loadFonts()]);
+
 export function App({ services, onReady }: { services: Services; onReady?: () => void }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const [appState, setAppState] = useState<AppState | null>(null);
 
   useEffect(() => {
-    void Promise.all([Promise.allSettled([loadFonts()]), loadAppState(services)]).then(([, state]) =>
-      setAppState(state),
-    );
+    void Promise.all([fontsSettled, loadAppState(services)]).then(([, state]) => setAppState(state));
   }, [services]);
 
   useEffect(() => appState?.writeQueue.cancelRetry, [appState]);

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import './renderRecorder';
+// TZDate must extend the real Date, so it loads before any test installs fake timers.
+import '@date-fns/tz';
 
 import fc from 'fast-check';
 import { format } from 'node:util';
@@ -17,6 +19,11 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-speech-recognition', () => jest.requireActual('./speechRecognitionMock'));
 jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
+
+// React captures a stack for every element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 12;
+// React reads the clock for every component. The preset's mock would record each of those calls.
+performance.now = Date.now;
 
 fc.configureGlobal({ seed: 20270409 });
 

@@ -15,10 +15,12 @@ export interface FakeCalendarSource extends CalendarSource {
 }
 
 export function createFakeCalendarSource(context: FakeContext): FakeCalendarSource {
-  let events = buildSampleEvents(new Date(), context.householdSize);
+  const launchTime = new Date();
+  let events: CalendarEvent[] | undefined;
+  const getEvents = (): CalendarEvent[] => (events ??= buildSampleEvents(launchTime, context.householdSize));
 
   function replaceOccurrence(event: CalendarEvent, replacements: CalendarEvent[]): void {
-    events = events.flatMap((other) =>
+    events = getEvents().flatMap((other) =>
       getOccurrenceKey(other) === getOccurrenceKey(event) ? replacements : other,
     );
   }
@@ -30,12 +32,15 @@ export function createFakeCalendarSource(context: FakeContext): FakeCalendarSour
     listCalendars: addFaults(context, 'calendar', () => SAMPLE_CALENDARS),
     listEvents: addFaults(context, 'calendar', (range) => {
       const { start, end } = getRangeInterval(range);
-      return events.filter(({ timing }) => timing.isAllDay || (timing.start < end && timing.end >= start));
+      return getEvents().filter(
+        ({ timing }) => timing.isAllDay || (timing.start < end && timing.end >= start),
+      );
     }),
     addEvent: addFaults(
       context,
       'calendar',
-      (fields) => void (events = [...events, { ...fields, id: fakeCrypto.createId(), isRecurring: false }]),
+      (fields) =>
+        void (events = [...getEvents(), { ...fields, id: fakeCrypto.createId(), isRecurring: false }]),
     ),
     updateEvent: addFaults(context, 'calendar', (event, changes) =>
       replaceOccurrence(event, [{ ...event, ...changes }]),

@@ -35,6 +35,7 @@ test.each([
 test.each([
   [0, '0:00'],
   [252, '4:12'],
+  [59.9, '0:59'],
   [3605, '1:00:05'],
 ])('%i seconds count down as %s', (totalSec, expected) => {
   expect(formatCountdown(totalSec)).toBe(expected);
