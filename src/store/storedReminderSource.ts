@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Collection } from '../lib/calendar/event';
+import { createLazyValue } from '../lib/lazyValue';
 import { reminderSchema, type Reminder } from '../lib/reminders/reminder';
 import { ServiceError } from '../lib/serviceError';
 import type { ReminderSource } from '../services/calendar';
@@ -44,24 +45,25 @@ async function commitChange<Item>(
 /** Reminder lists kept by the app, for a device with no reminder service. A completed reminder is removed. */
 export function createStoredReminderSource(storage: KeyValueStorage, crypto: CryptoService): ReminderSource {
   const writeQueue = createWriteQueue();
-  const reminders = loadRecordStore(REMINDER_STORE, storage, writeQueue);
-  const lists = loadRecordStore(REMINDER_LIST_STORE, storage, writeQueue);
+  const loadReminders = createLazyValue(() => loadRecordStore(REMINDER_STORE, storage, writeQueue));
+  const loadLists = createLazyValue(() => loadRecordStore(REMINDER_LIST_STORE, storage, writeQueue));
 
   const saveReminder = (reminder: Reminder): Promise<void> =>
-    commitChange(reminders, (store) => store.putRecord({ ...reminder, isCompleted: false }));
+    commitChange(loadReminders(), (store) => store.putRecord({ ...reminder, isCompleted: false }));
   const deleteReminder = ({ id }: Reminder): Promise<void> =>
-    commitChange(reminders, (store) => store.removeRecord(id));
+    commitChange(loadReminders(), (store) => store.removeRecord(id));
 
   return {
     canMoveReminders: true,
-    listReminderLists: async () => [DEFAULT_REMINDER_LIST, ...(await lists).getRecords()],
+    listReminderLists: async () => [DEFAULT_REMINDER_LIST, ...(await loadLists()).getRecords()],
     createList: async (title) => {
-      const color = LIST_COLORS[(await lists).getRecords().length % LIST_COLORS.length] ?? LIST_COLORS[0];
+      const color =
+        LIST_COLORS[(await loadLists()).getRecords().length % LIST_COLORS.length] ?? LIST_COLORS[0];
       const list = { id: crypto.createId(), title, color, isReadOnly: false };
-      await commitChange(lists, (store) => store.putRecord(list));
+      await commitChange(loadLists(), (store) => store.putRecord(list));
       return list;
     },
-    listReminders: async () => [...(await reminders).getRecords()],
+    listReminders: async () => [...(await loadReminders()).getRecords()],
     addReminder: async (fields) => {
       const reminder = reminderSchema.parse({ ...fields, id: crypto.createId() });
       await saveReminder(reminder);

@@ -57,7 +57,7 @@ export function RecipeGrid({
     <FlatList
       testID="recipe-grid"
       data={rows}
-      initialNumToRender={isPhone ? 8 : 4}
+      initialNumToRender={isPhone ? 8 : 3}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
