@@ -33,7 +33,12 @@ export const BASE_CONFIG = {
     timezoneId: 'Europe/London',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--disable-lcd-text', '--font-render-hinting=none'],
+      args: [
+        '--autoplay-policy=no-user-gesture-required',
+        '--disable-gpu',
+        '--disable-lcd-text',
+        '--font-render-hinting=none',
+      ],
     },
   },
 };

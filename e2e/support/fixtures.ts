@@ -22,7 +22,7 @@ export const test = base.extend({
   baseURL: ({ previewUrl }, provideFixture) => provideFixture(previewUrl),
   page: async ({ page }, provideFixture) => {
     const uncaughtErrors = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack || error.message));
     await provideFixture(page);
     expect(uncaughtErrors).toEqual([]);
   },

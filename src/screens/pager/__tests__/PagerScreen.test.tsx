@@ -11,6 +11,7 @@ import {
 } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { recordRenders } from '../../../../test/renderRecorder';
+import { ClockFace } from '../../../components/clock/ClockFace';
 import { PAGE_IDS } from '../../../lib/pages/pageIds';
 
 test('shows the enabled pages in the profile’s order', async () => {
@@ -47,7 +48,7 @@ test('a page that is off screen does not render as time passes', async () => {
   const renderedNames = await recordRenders(() => advanceTime(60_000));
 
   expect(renderedNames).toContain('HeaderClock');
-  expect(renderedNames).not.toContain('DigitalClock');
+  expect(renderedNames).not.toContain(ClockFace.name);
 });
 
 test('a page that the device cannot support can be hidden', async () => {
